@@ -1,0 +1,47 @@
+import type { z } from "zod";
+import { persist } from "zustand/middleware";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Services } from "@/services/types";
+import { createPagedStorage, type StorageProblem } from "./pagedStorage";
+
+export interface StoreContext extends Pick<Services, "storage" | "clock" | "newId"> {
+  onProblem(problem: StorageProblem): void;
+}
+
+export interface PersistedStore<State> extends StoreApi<State> {
+  /** Settles when the stored state is in place. Nothing may be set before then. */
+  loaded: Promise<void>;
+}
+
+interface Definition<Data, Actions> {
+  name: string;
+  version: number;
+  schema: z.ZodType<Data>;
+  initial: Data;
+  actions(set: (change: Partial<Data>) => void, get: () => Data): Actions;
+}
+
+/** A versioned zustand store that is checked against its schema on load. */
+export function createPersistedStore<Data extends object, Actions extends object>(
+  context: StoreContext,
+  { name, version, schema, initial, actions }: Definition<Data, Actions>,
+): PersistedStore<Data & Actions> {
+  const fields = Object.keys(initial) as (keyof Data)[];
+  const store = createStore<Data & Actions>()(
+    persist(
+      (set, get) => ({
+        ...initial,
+        ...actions((change) => void set(change as Partial<Data & Actions>), get),
+      }),
+      {
+        name: `elseway.${name}`,
+        version,
+        storage: createPagedStorage({ ...context, schema, version }),
+        partialize: (state) =>
+          Object.fromEntries(fields.map((field) => [field, state[field]])) as Data,
+        skipHydration: true,
+      },
+    ),
+  );
+  return Object.assign(store, { loaded: Promise.resolve(store.persist.rehydrate()) });
+}

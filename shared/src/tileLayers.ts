@@ -1,0 +1,82 @@
+import type { Category } from "./contract/places";
+
+export type RoadClass =
+  | "motorway"
+  | "major"
+  | "minor"
+  | "service"
+  | "pedestrian"
+  | "cycleway"
+  | "path"
+  | "steps"
+  | "rail"
+  | "ferry";
+export type RoadLevel = "tunnel" | "ground" | "bridge";
+export type CoverKind = "wood" | "park" | "grass" | "farm" | "sand" | "urban";
+export type CellKind =
+  "grass" | "park" | "wood" | "farm" | "sand" | "verge" | "shallow" | "water" | "deep";
+
+/** A stable hash from 0 to 839, which divides evenly among any 2 to 8 pictures or colours. */
+type Variant = number;
+
+/** The layers of the one tile set that every world draws, and the fields of their features. */
+export interface TileLayers {
+  /** Polygon. The mapped area, land and sea; worlds draw the overview outside it. */
+  region: Record<string, never>;
+  /** Polygons. */
+  cover: { kind: CoverKind };
+  /** Polygons: sea, lakes and wide rivers, joined so that an outline is a true shore. */
+  water: Record<string, never>;
+  /** Lines: streams and rivers too narrow to have an area. */
+  waterway: { kind: "river" | "stream" };
+  /** Nested polygons: the water shrunk by 8, 18, 32, 50, 75, 110, 160 and 230 m (bands 1 to 8). */
+  depth: { band: number };
+  /** Polygons from zoom 13: faces of the street network that hold buildings. */
+  block: { variant: Variant };
+  /** Polygons from zoom 14. `height` is in metres and `area` in square metres. */
+  building: { height: number; area: number; variant: Variant };
+  /** Polygons at zoom 16: footprints shrunk by 1 m, with their building's fields. */
+  roof: { height: number; area: number; variant: Variant };
+  /** Lines. `link` marks a slip road; a one-way line runs with its traffic. */
+  road: { class: RoadClass; level: RoadLevel; link: boolean; oneway: boolean };
+  /** Lines, merged by name. `name` is whole, as in route steps; `label` is shortened to draw. */
+  road_label: { name: string; label: string; class: RoadClass };
+  /** Points. A lower `rank` is more important. */
+  place_label: {
+    name: string;
+    kind: "city" | "town" | "village" | "district" | "water" | "park";
+    rank: number;
+  };
+  /** Points from zoom 14, holding a whole Place so that a tap opens it offline. */
+  poi: {
+    id: string;
+    name: string;
+    label: string;
+    address: string;
+    category: Category;
+    kind: string;
+    providerId: string;
+    lat: number;
+    lng: number;
+    rank: number;
+  };
+  /** Points at zoom 16. */
+  house_number: { number: string };
+  /**
+   * Points: the feet of standing trees (from zoom 12) and houses (from zoom 14), clear of roads
+   * and further from junctions. A world draws the trees of one `layout`; houses are in both.
+   */
+  scenery: {
+    kind: "tree" | "house" | "shop" | "hall" | "tower" | "castle";
+    layout: "scatter" | "rows" | "both";
+    variant: Variant;
+  };
+  /** Points: room for a ship or a sea creature in open water. */
+  ornament: { variant: Variant };
+  /** Polygons: the tile as 64 × 64 square cells, merged by kind. */
+  cell: { kind: CellKind };
+  /** Polygons at zoom 16: buildings and trees as stacked boxes, from `base` to `top` metres. */
+  cube: { kind: "wall" | "roof" | "trunk" | "leaves"; base: number; top: number; variant: Variant };
+}
+
+export type TileLayerName = keyof TileLayers;
