@@ -1,0 +1,1 @@
+export const SAMPLE_TOWN_NAME = "Larkmouth";
