@@ -39,6 +39,9 @@ export const FRAME_KINDS = [
 /** How far a frame's glow, shadow or crest may reach outside its box. */
 export const FRAME_BLEED = 12;
 
+/** Draws the letters that a world's own faces lack. */
+export const FALLBACK_FONT = "NotoSans_600SemiBold";
+
 export const SOUND_NAMES = ["sample", "start", "turn", "reroute", "arrival", "reward"] as const;
 
 // prettier-ignore
@@ -77,6 +80,13 @@ export type FontRole = "display" | "text" | "names" | "numerals";
 /** The turn card's arrow (92), the Then tab's or a lane's (30), and a lane to keep out of. */
 export type ArrowVariant = "hero" | "small" | "faint";
 
+/** A home-screen icon in the Icon Shop. `cost` is in mileage. */
+export interface AppIconOffer {
+  id: string;
+  name: string;
+  cost: number;
+}
+
 /** The spec's World record, with the chrome that skins every screen. All of it is pure. */
 export interface World {
   id: string;
@@ -94,6 +104,8 @@ export interface World {
   textShadow?: { color: string; x: number; y: number; blur: number };
   /** For pictures inside frames, such as map previews. */
   cornerRadius: number;
+  /** Pictured by the world's art, in the same order. */
+  appIcons: [AppIconOffer, AppIconOffer];
   /** Drawn from 0,0 to width,height. */
   frame(kind: FrameKind, width: number, height: number): SvgMarkup;
   /** Fills a screen that has no map. It stays close to `inks.ground.fill`, so text reads on it. */

@@ -1,0 +1,10 @@
+// Written by `npm run art`.
+/* eslint-disable @typescript-eslint/no-require-imports */
+import type { BundledFile } from "../../src/worlds/assetTypes";
+
+export const FONT_FILES: Record<string, BundledFile> = {
+  "ChakraPetch_600SemiBold": require("./ChakraPetch_600SemiBold.ttf"),
+  "ChakraPetch_700Bold": require("./ChakraPetch_700Bold.ttf"),
+  "NotoSans_600SemiBold": require("./NotoSans_600SemiBold.ttf"),
+  "Orbitron_700Bold": require("./Orbitron_700Bold.ttf"),
+};
