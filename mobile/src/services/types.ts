@@ -51,6 +51,8 @@ export interface LocationService {
   /** Starts fixes at guidance quality. Resolves to whether they go on with the screen locked. */
   startTrip(mode: TravelMode): Promise<{ inBackground: boolean }>;
   stopTrip(): Promise<void>;
+  /** Where there are background fixes: keeps them coming between trips while a car shows the map. */
+  setCarConnected?(connected: boolean): void;
   /** Fixes from `watch` and from a trip, the background task's included. */
   onFixes(listener: (fixes: Fix[]) => void): Unsubscribe;
   onCompass(listener: (heading: number) => void): Unsubscribe;

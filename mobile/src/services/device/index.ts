@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Services } from "../types";
+import { appIcons } from "./appIcons";
+import { readBuildSettings } from "./buildSettings";
+import { clock } from "./clock";
+import { createCrashReports } from "./crashReports";
+import { createDucking } from "./ducking";
+import { lifecycle } from "./lifecycle";
+import { readLocale } from "./locale";
+import { createLocation } from "./location";
+import { network } from "./network";
+import { newId } from "./newId";
+import { createSounds } from "./sounds";
+import { createSpeech } from "./speech";
+import { createWakeLock } from "./wakeLock";
+
+export type DeviceServices = Omit<Services, "api" | "billing" | "car" | "map">;
+
+/** The services that the phone, or the browser, provides itself. */
+export function createDeviceServices(): DeviceServices {
+  const locale = readLocale();
+  const duck = createDucking();
+  return {
+    appIcons,
+    clock,
+    crashReports: createCrashReports(readBuildSettings().sentryDsn),
+    lifecycle,
+    locale,
+    location: createLocation(lifecycle),
+    network,
+    newId,
+    sounds: createSounds(duck, {}),
+    speech: createSpeech(duck, locale.tag),
+    storage: AsyncStorage,
+    wakeLock: createWakeLock(lifecycle),
+  };
+}

@@ -1,0 +1,28 @@
+import * as Location from "expo-location";
+import type { LocationAccess } from "@/lib/fix";
+
+export async function getAccess(): Promise<LocationAccess> {
+  const [foreground, background, switchedOn] = await Promise.all([
+    Location.getForegroundPermissionsAsync(),
+    Location.getBackgroundPermissionsAsync(),
+    Location.hasServicesEnabledAsync(),
+  ]);
+  if (!foreground.granted) {
+    const unasked = foreground.status === Location.PermissionStatus.UNDETERMINED;
+    const permission = unasked ? "unasked" : "denied";
+    return { permission, canAskAgain: foreground.canAskAgain, switchedOn, precise: true };
+  }
+  return {
+    permission: background.granted ? "always" : "while-in-use",
+    canAskAgain: background.canAskAgain,
+    switchedOn,
+    precise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
+  };
+}
+
+/** Both systems grant "always" only as a second step after "while in use". */
+export async function requestAccess(level: "while-in-use" | "always"): Promise<LocationAccess> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (granted && level === "always") await Location.requestBackgroundPermissionsAsync();
+  return getAccess();
+}
