@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "../types";
-import { appIcons } from "./appIcons";
+import { createAppIcons } from "./appIcons";
 import { readBuildSettings } from "./buildSettings";
 import { clock } from "./clock";
 import { createCrashReports } from "./crashReports";
@@ -21,7 +21,7 @@ export function createDeviceServices(): DeviceServices {
   const locale = readLocale();
   const duck = createDucking();
   return {
-    appIcons,
+    appIcons: createAppIcons(),
     clock,
     crashReports: createCrashReports(readBuildSettings().sentryDsn),
     lifecycle,
