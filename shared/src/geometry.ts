@@ -44,8 +44,8 @@ export function movePoint(from: LatLng, meters: number, bearing: number): LatLng
   return toLatLng(rulerAt(from.lat).destination(toLngLat(from), meters, bearing));
 }
 
-export function decodeLine(geometry: string): LngLat[] {
-  return polyline.decode(geometry, POLYLINE_PRECISION).map(([lat, lng]) => [lng, lat]);
+export function decodeLine(geometry: string, precision = POLYLINE_PRECISION): LngLat[] {
+  return polyline.decode(geometry, precision).map(([lat, lng]) => [lng, lat]);
 }
 
 export function encodeLine(line: readonly LngLat[]): string {
