@@ -23,21 +23,24 @@ type Variant = number;
 export interface TileLayers {
   /** Polygon. The mapped area, land and sea; worlds draw the overview outside it. */
   region: Record<string, never>;
-  /** Polygons. */
+  /** Polygons in drawing order: urban land first, then the largest to the smallest. */
   cover: { kind: CoverKind };
   /** Polygons: sea, lakes and wide rivers, joined so that an outline is a true shore. */
   water: Record<string, never>;
   /** Lines: streams and rivers too narrow to have an area. */
   waterway: { kind: "river" | "stream" };
-  /** Nested polygons: the water shrunk by 8, 18, 32, 50, 75, 110, 160 and 230 m (bands 1 to 8). */
+  /**
+   * Nested polygons: the water shrunk by 8, 18, 32, 50, 75, 110, 160 and 230 m (bands 1 to 8).
+   * Zoom 12 starts at band 3, zoom 11 at 4, zoom 10 at 6 and zoom 9 at 8.
+   */
   depth: { band: number };
   /** Polygons from zoom 13: faces of the street network that hold buildings. */
   block: { variant: Variant };
   /** Polygons from zoom 14. `height` is in metres and `area` in square metres. */
-  building: { height: number; area: number; variant: Variant };
+  building: { height: number; area: number; variant: Variant; use?: "shop" | "hall" };
   /** Polygons at zoom 16: footprints shrunk by 1 m, with their building's fields. */
-  roof: { height: number; area: number; variant: Variant };
-  /** Lines. `link` marks a slip road; a one-way line runs with its traffic. */
+  roof: TileLayers["building"];
+  /** Lines. `link` marks a slip road. From zoom 15, a one-way line runs with its traffic. */
   road: { class: RoadClass; level: RoadLevel; link: boolean; oneway: boolean };
   /** Lines, merged by name. `name` is whole, as in route steps; `label` is shortened to draw. */
   road_label: { name: string; label: string; class: RoadClass };
@@ -58,12 +61,16 @@ export interface TileLayers {
     providerId: string;
     lat: number;
     lng: number;
+    /**
+     * 1, 2 or 3 for the most important place in its square of 256, 128 or 64 points, else 4. The
+     * category "other" is ranked apart. Zoom 14 has ranks up to 2, and zoom 15 up to 3.
+     */
     rank: number;
   };
   /** Points at zoom 16. */
   house_number: { number: string };
   /**
-   * Points: the feet of standing trees (from zoom 12) and houses (from zoom 14), clear of roads
+   * Points: the feet of standing trees (from zoom 10) and houses (from zoom 11), clear of roads
    * and further from junctions. A world draws the trees of one `layout`; houses are in both.
    */
   scenery: {

@@ -1,0 +1,103 @@
+import type { LayerFeature } from "../mvt";
+import { TILE_POINTS } from "../tileGrid";
+import { diceAt } from "./chance";
+import { fillPolygon, PIXEL_COUNT, PIXEL_POINTS, pixelAt, visitSquare } from "./raster";
+import { squareAround } from "./shapes";
+import type { Terrain } from "./terrain";
+
+type Cube = LayerFeature<"cube">;
+
+/** Two ground cells, about 12 m. Smaller cubes make diagonal walls look like saw teeth. */
+const CUBE_POINTS = 16;
+const CUBES_PER_SIDE = TILE_POINTS / CUBE_POINTS;
+const MIN_BUILT_PIXELS = 0.36 * (CUBE_POINTS / PIXEL_POINTS) ** 2;
+
+const STEP_METERS = 8;
+const MAX_STEPS = 3;
+const ROOF_METERS = 1;
+const RAISED_SHARE = 1 / 3;
+
+/** A step hides about this much ground behind it under the guidance camera. */
+const HIDDEN_POINTS_PER_STEP = 14;
+
+/** A tree's boxes from the ground up: the side in points and the top in metres. */
+const TREE_SHAPES = [
+  [
+    { kind: "trunk", side: 3, top: 4 },
+    { kind: "leaves", side: 12, top: 9 },
+    { kind: "leaves", side: 6, top: 12 },
+  ],
+  [
+    { kind: "trunk", side: 3, top: 3 },
+    { kind: "leaves", side: 11, top: 8 },
+    { kind: "leaves", side: 7, top: 10 },
+  ],
+  [
+    { kind: "trunk", side: 3, top: 4 },
+    { kind: "leaves", side: 10, top: 11 },
+    { kind: "leaves", side: 5, top: 15 },
+  ],
+] as const;
+
+/** The index of the building that covers most of a square, if the square is built on and clear. */
+function ownerOf(terrain: Terrain, left: number, top: number): number | undefined {
+  const pixelsByBuilding = new Map<number, number>();
+  let builtPixels = 0;
+  let isBlocked = false;
+  visitSquare(left, top, CUBE_POINTS, (pixel) => {
+    isBlocked ||= terrain.toStreet[pixel] < 0 || terrain.toWater[pixel] <= 0;
+    isBlocked ||= !terrain.isMapped[pixel];
+    const building = terrain.building[pixel];
+    if (building === 0) return;
+    builtPixels++;
+    pixelsByBuilding.set(building, (pixelsByBuilding.get(building) ?? 0) + 1);
+  });
+  if (isBlocked || builtPixels < MIN_BUILT_PIXELS) return undefined;
+  const [[owner]] = [...pixelsByBuilding].sort((a, b) => b[1] - a[1]);
+  return owner - 1;
+}
+
+function treeCubes({ fields: { variant }, parts: [[foot]] }: LayerFeature<"scenery">): Cube[] {
+  // Worlds choose colours by the variant's remainder, so the shape goes by its quotient.
+  const boxes = TREE_SHAPES[Math.floor(variant / 8) % TREE_SHAPES.length];
+  return boxes.map(({ kind, side, top }, index) => ({
+    fields: { kind, base: index === 0 ? 0 : boxes[index - 1].top, top, variant },
+    parts: [squareAround(foot, side)],
+  }));
+}
+
+/** Buildings snapped to a grid and stepped down towards junctions, and the trees between them. */
+export function stackCubes(
+  terrain: Terrain,
+  buildings: readonly LayerFeature<"building">[],
+  trees: readonly LayerFeature<"scenery">[],
+): Cube[] {
+  const cubes: Cube[] = [];
+  const isCrowded = new Uint8Array(PIXEL_COUNT);
+  for (let row = 0; row < CUBES_PER_SIDE; row++) {
+    for (let column = 0; column < CUBES_PER_SIDE; column++) {
+      const owner = ownerOf(terrain, column * CUBE_POINTS, row * CUBE_POINTS);
+      if (owner === undefined) continue;
+      const { height, variant } = buildings[owner].fields;
+      const middle = { x: (column + 0.5) * CUBE_POINTS, y: (row + 0.5) * CUBE_POINTS };
+      const ownSteps = Math.max(1, Math.min(MAX_STEPS, Math.floor(height / STEP_METERS)));
+      const extraSteps = diceAt(terrain.tile, column, row)() < RAISED_SHARE ? 1 : 0;
+      const toJunction = terrain.toJunction[pixelAt(middle.x, middle.y)] - CUBE_POINTS / 2;
+      const steps = Math.min(
+        ownSteps + extraSteps,
+        Math.floor(toJunction / HIDDEN_POINTS_PER_STEP),
+      );
+      if (steps < 1) continue;
+
+      const top = steps * STEP_METERS;
+      const parts = [squareAround(middle, CUBE_POINTS)];
+      cubes.push(
+        { fields: { kind: "wall", base: 0, top, variant }, parts },
+        { fields: { kind: "roof", base: top, top: top + ROOF_METERS, variant }, parts },
+      );
+      fillPolygon(isCrowded, [squareAround(middle, 1.75 * CUBE_POINTS)], 1);
+    }
+  }
+  const freeTrees = trees.filter(({ parts: [[foot]] }) => !isCrowded[pixelAt(foot.x, foot.y)]);
+  return [...cubes, ...freeTrees.flatMap(treeCubes)];
+}

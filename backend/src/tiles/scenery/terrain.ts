@@ -1,0 +1,90 @@
+import type { CoverKind } from "@elseway/shared";
+import type { LayerFeature } from "../mvt";
+import type { TileAddress } from "../tileGrid";
+import { visitJunctions } from "./junctions";
+import { distanceField, distanceToPixels, fillPolygon, PIXEL_COUNT, visitLines } from "./raster";
+import { type Spacing, spacingAt, STREET_WIDTHS } from "./spacing";
+
+/** The base layers that scenery is fitted round. */
+export type Ground = {
+  [
+    Name in "region" | "cover" | "water" | "waterway" | "depth" | "building" | "road"
+  ]: LayerFeature<Name>[];
+};
+
+/** A tile's ground as rasters. Each `to…` is a distance in points. */
+export interface Terrain {
+  tile: TileAddress;
+  spacing: Spacing;
+  isMapped: Uint8Array;
+  depthBand: Uint8Array;
+  /** One more than the building's index, or 0 for none. */
+  building: Uint16Array;
+  coverAt(pixel: number): CoverKind | undefined;
+  toWater: Float32Array;
+  toLand: Float32Array;
+  /** To a street's drawn edge. */
+  toStreet: Float32Array;
+  /** To the middle of a path, service road, railway, ferry or stream. */
+  toTrail: Float32Array;
+  toJunction: Float32Array;
+}
+
+const FROM_TRAIL_POINTS = 2.5;
+
+/** Paints features in order, each with one more than its index unless `valueOf` says otherwise. */
+function paint<
+  Painted extends Ground[keyof Ground][number],
+  Raster extends Uint8Array | Uint16Array,
+>(
+  raster: Raster,
+  features: readonly Painted[],
+  valueOf: (feature: Painted, index: number) => number = (_, index) => index + 1,
+): Raster {
+  features.forEach((feature, index) => fillPolygon(raster, feature.parts, valueOf(feature, index)));
+  return raster;
+}
+
+export function surveyTerrain(tile: TileAddress, ground: Ground): Terrain {
+  const spacing = spacingAt(tile.z);
+  const roads = ground.road.filter(({ fields }) => fields.level !== "tunnel");
+  const streets = roads.filter(({ fields }) => fields.class in STREET_WIDTHS);
+  const trails = roads.filter(({ fields }) => !(fields.class in STREET_WIDTHS));
+  const isMapped = paint(new Uint8Array(PIXEL_COUNT), ground.region, () => 1);
+  const isWater = paint(new Uint8Array(PIXEL_COUNT), ground.water, () => 1);
+  const cover = paint(new Uint16Array(PIXEL_COUNT), ground.cover);
+  const coverKinds = [undefined, ...ground.cover.map(({ fields }) => fields.kind)];
+
+  return {
+    tile,
+    spacing,
+    isMapped,
+    depthBand: paint(new Uint8Array(PIXEL_COUNT), ground.depth, ({ fields }) => fields.band),
+    building: paint(new Uint16Array(PIXEL_COUNT), ground.building),
+    coverAt: (pixel) => coverKinds[cover[pixel]],
+    toWater: distanceToPixels((pixel) => isWater[pixel] === 1),
+    toLand: distanceToPixels((pixel) => isWater[pixel] === 0 && isMapped[pixel] === 1),
+    toStreet: distanceField((mark) => {
+      for (const { fields, parts } of streets) {
+        const halfWidth = spacing.streetHalfWidth * (STREET_WIDTHS[fields.class] ?? 0);
+        visitLines(parts, (pixel) => mark(pixel, halfWidth));
+      }
+    }),
+    toTrail: distanceField((mark) => {
+      for (const { parts } of [...trails, ...ground.waterway]) visitLines(parts, mark);
+    }),
+    toJunction: distanceField((mark) => visitJunctions(streets, mark)),
+  };
+}
+
+/** The one rule for where a tree or a house may have its foot. */
+export function canStandAt(terrain: Terrain, pixel: number): boolean {
+  const { spacing } = terrain;
+  return (
+    terrain.toStreet[pixel] >= spacing.fromStreet &&
+    terrain.toJunction[pixel] >= spacing.fromJunction &&
+    terrain.toTrail[pixel] >= FROM_TRAIL_POINTS &&
+    terrain.toWater[pixel] >= spacing.fromWater &&
+    terrain.isMapped[pixel] === 1
+  );
+}
