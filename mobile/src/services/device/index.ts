@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { WORLD_ASSETS } from "../../../assets/worlds";
 import type { Services } from "../types";
 import { createAppIcons } from "./appIcons";
 import { readBuildSettings } from "./buildSettings";
@@ -29,7 +30,7 @@ export function createDeviceServices(): DeviceServices {
     location: createLocation(lifecycle),
     network,
     newId,
-    sounds: createSounds(duck, {}),
+    sounds: createSounds(duck, WORLD_ASSETS),
     speech: createSpeech(duck, locale.tag),
     storage: AsyncStorage,
     wakeLock: createWakeLock(lifecycle),
