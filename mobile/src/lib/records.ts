@@ -48,6 +48,8 @@ export const settingsSchema = z.object({
   avoidHighways: z.boolean(),
   analyticsOn: z.boolean(),
   safetyAcknowledged: z.boolean(),
+  /** The reason for "always" location has been put to the user, which happens once. */
+  backgroundAsked: z.boolean(),
 });
 
 export const planIdSchema = z.enum(["monthly", "yearly"]);

@@ -49,8 +49,12 @@ export function distanceOf(meters: number, units: Units): Quantity {
     : { value: largeFigure(meters / METERS_PER_MILE), unit: "mi" };
 }
 
+export function wholeMinutes(seconds: number): number {
+  return Math.max(1, Math.round(seconds / 60));
+}
+
 export function durationOf(seconds: number): Quantity[] {
-  const minutes = Math.max(1, Math.round(seconds / 60));
+  const minutes = wholeMinutes(seconds);
   return [
     { value: String(Math.floor(minutes / 60)), unit: "h" },
     { value: String(minutes % 60), unit: "min" },

@@ -1,3 +1,4 @@
+import type { Place } from "@elseway/shared";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { StoreContact } from "@/lib/entitlement";
 import type { Fix, LocationAccess } from "@/lib/fix";
@@ -15,6 +16,10 @@ export interface DeviceState {
   locationAccess: LocationAccess | null;
   online: boolean;
   storageProblem: StorageProblem | null;
+  /** Places opened from a search or the map, by id, so that links carry no name or position. */
+  openedPlaces: Record<string, Place>;
+  /** The finished trip whose summary has been dismissed. */
+  reviewedTripId: string | null;
 }
 
 export function createDeviceStore(): StoreApi<DeviceState> {
@@ -26,5 +31,7 @@ export function createDeviceStore(): StoreApi<DeviceState> {
     locationAccess: null,
     online: true,
     storageProblem: null,
+    openedPlaces: {},
+    reviewedTripId: null,
   }));
 }

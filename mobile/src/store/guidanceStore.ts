@@ -1,6 +1,6 @@
 import type { Place, RouteOption, TravelMode } from "@elseway/shared";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { GuidanceNotice, GuidanceProgress } from "@/lib/guidance/view";
+import type { GuidanceNotice, GuidanceProgress, LastLeg } from "@/lib/guidance/view";
 
 export interface ActiveTrip {
   id: string;
@@ -21,6 +21,8 @@ export interface GuidanceState {
   speaking: boolean;
   /** The trip that closed last, set in the update that clears `trip`. */
   finishedTripId: string | null;
+  /** Set with `finishedTripId` if that trip arrived at the end of the road, short of its pin. */
+  lastLeg: LastLeg | null;
 }
 
 export function createGuidanceStore(): StoreApi<GuidanceState> {
@@ -31,5 +33,6 @@ export function createGuidanceStore(): StoreApi<GuidanceState> {
     muted: false,
     speaking: false,
     finishedTripId: null,
+    lastLeg: null,
   }));
 }

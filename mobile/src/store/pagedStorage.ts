@@ -78,7 +78,11 @@ export function createPagedStorage<Data extends object>({
   }
 
   async function save(name: string, data: Data): Promise<void> {
-    const head: z.infer<typeof headSchema> = { version, state: { ...data }, pages: {} };
+    const head: z.infer<typeof headSchema> = {
+      version,
+      state: Object.fromEntries(Object.entries(data)),
+      pages: {},
+    };
     const fresh: Page[] = [];
     for (const [field, list] of Object.entries(data)) {
       if (!Array.isArray(list) || list.length < PAGE_SIZE) continue;

@@ -27,8 +27,6 @@ interface PlaceActions {
   /** A repeated search moves to the top. */
   recordSearch(query: string, place: Place | null): void;
   forgetSearches(matches: (entry: SearchEntry) => boolean): void;
-  /** Drops the places that no saved place, search or trip refers to. */
-  prune(): void;
 }
 
 export type PlaceState = PlaceData & PlaceActions;
@@ -40,6 +38,7 @@ function withPlace(places: Place[], found: Place): Place[] {
     : [...places, place];
 }
 
+/** A place is kept for as long as a saved place, a search or a trip refers to it. */
 export function createPlaceStore(
   context: StoreContext,
   tripPlaceIds: () => string[] | null,
@@ -92,7 +91,6 @@ export function createPlaceStore(
         },
         forgetSearches: (matches) =>
           setAndPrune({ searches: get().searches.filter((entry) => !matches(entry)) }),
-        prune: () => setAndPrune({}),
       };
     },
   });

@@ -17,6 +17,7 @@ export const DEFAULT_SETTINGS: Settings = {
   avoidHighways: false,
   analyticsOn: true,
   safetyAcknowledged: false,
+  backgroundAsked: false,
 };
 
 export function createSettingsStore(context: StoreContext): PersistedStore<SettingsState> {

@@ -1,0 +1,1 @@
+export { IconShop as default } from "@/components/icons/IconShop";

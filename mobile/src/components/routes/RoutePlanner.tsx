@@ -1,0 +1,113 @@
+import {
+  boundsOf,
+  decodeLine,
+  toLngLat,
+  TRAVEL_MODES,
+  type Place,
+  type TravelMode,
+} from "@elseway/shared";
+import { useMemo, useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { MODE_LABELS } from "@/data/wording";
+import { usePlaceCamera } from "@/hooks/usePlaces";
+import { useRoutePreview, type RoutePreview } from "@/hooks/useRoutePreview";
+import { useSelect } from "@/hooks/useRuntime";
+import { FAILURE_TEXT, failureOf } from "@/lib/apiError";
+import { formatDuration } from "@/lib/units";
+import type { MapCamera } from "@/services/map/types";
+import { Banner } from "../Banner";
+import { layout } from "../layout";
+import { PositionWanted } from "../map/LocationBanner";
+import { MapScreen } from "../map/MapScreen";
+import { Segments } from "../Segments";
+import { FailureMessage, StateMessage } from "../StateMessage";
+import { TitleBar } from "../TitleBar";
+import { RouteCard } from "./RouteCard";
+import { StartButton } from "./StartButton";
+
+const MODES = TRAVEL_MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode], icon: mode }));
+const FREE: MapCamera = { kind: "free" };
+
+function RouteChoices({
+  hasFix,
+  routes,
+  chosen,
+  warning,
+  error,
+  choose,
+  retry,
+}: RoutePreview): ReactNode {
+  if (!hasFix) return <PositionWanted />;
+  if (!routes && error) return <FailureMessage compact error={error} onRetry={retry} />;
+  if (!routes) return <StateMessage compact icon="loading" title="Finding routes" />;
+  return (
+    <>
+      {!!error && (
+        <Banner
+          icon="offline"
+          text={FAILURE_TEXT[failureOf(error)].title}
+          action={{ label: "Retry", onPress: retry }}
+        />
+      )}
+      {warning && <Banner icon="warning" text={warning} />}
+      <View role="radiogroup" aria-label="Routes" style={layout.stack}>
+        {routes.map((route) => (
+          <RouteCard
+            key={route.id}
+            route={route}
+            chosen={route === chosen}
+            onPress={() => choose(route.id)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function RoutePlanner({ destination }: { destination: Place }): ReactNode {
+  const lastMode = useSelect("trips", ({ trips }) => trips.at(-1)?.mode);
+  const [mode, setMode] = useState<TravelMode>(lastMode ?? "drive");
+  /** Once the user has moved the map, a refresh of that mode's routes leaves it alone. */
+  const [movedIn, setMovedIn] = useState<TravelMode | null>(null);
+  const preview = useRoutePreview(destination, mode);
+  const { routes: options, chosen } = preview;
+
+  const atDestination = usePlaceCamera(destination);
+  const fitted = useMemo((): MapCamera => {
+    if (!options) return atDestination;
+    const points = options.flatMap(({ geometry }) => decodeLine(geometry));
+    return { kind: "bounds", bounds: boundsOf([...points, toLngLat(destination)]) };
+  }, [options, destination, atDestination]);
+  const routes = useMemo(
+    () =>
+      options?.map((option) => ({
+        option,
+        chosen: option === chosen,
+        label: formatDuration(option.seconds),
+      })),
+    [options, chosen],
+  );
+
+  return (
+    <MapScreen
+      map={{
+        camera: movedIn === mode ? FREE : fitted,
+        routes,
+        destination,
+        onPressRoute: preview.choose,
+        onUserMove: () => setMovedIn(mode),
+      }}
+      top={<TitleBar title={destination.name} variant="headline" />}
+    >
+      <Segments label="Travel mode" options={MODES} value={mode} onChange={setMode} />
+      <ScrollView
+        style={layout.bleed}
+        contentContainerStyle={layout.bleedContent}
+        showsVerticalScrollIndicator={false}
+      >
+        <RouteChoices {...preview} />
+      </ScrollView>
+      {chosen && preview.hasFix && <StartButton plan={{ destination, mode, route: chosen }} />}
+    </MapScreen>
+  );
+}

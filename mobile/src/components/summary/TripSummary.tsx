@@ -1,0 +1,112 @@
+import type { Place } from "@elseway/shared";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { MODE_LABELS, TRIP_STATE_LABELS } from "@/data/wording";
+import { usePlace, usePlaceCamera } from "@/hooks/usePlaces";
+import { useRuntime, useSelect } from "@/hooks/useRuntime";
+import { useUnits } from "@/hooks/useUnits";
+import { defaultLabel } from "@/lib/labels";
+import type { Trip } from "@/lib/records";
+import { distanceOf, durationOf } from "@/lib/units";
+import { space } from "@/theme";
+import { ActionButton } from "../ActionButton";
+import { Entrance } from "../Entrance";
+import { Figure } from "../Figure";
+import { Frame } from "../Frame";
+import { Icon } from "../Icon";
+import { Label } from "../Label";
+import { layout } from "../layout";
+import { MapScreen } from "../map/MapScreen";
+import { Missing } from "../shell/Missing";
+import { Reward } from "./Reward";
+
+interface SummaryProps {
+  /** The trip has just finished, as opposed to being reopened from History. */
+  fresh: boolean;
+  onDone(): void;
+}
+
+function SaveDestination({ place }: { place: Place }): ReactNode {
+  const { kept, save } = useSelect("places", ({ saved, save }) => ({
+    kept: saved.some(({ placeId }) => placeId === place.id),
+    save,
+  }));
+  return (
+    <ActionButton
+      icon={kept ? "check" : "favourite"}
+      label={kept ? "Saved" : "Save destination"}
+      disabled={kept}
+      onPress={() => save(place, "favourite", defaultLabel("favourite", place.name))}
+      style={styles.save}
+    />
+  );
+}
+
+function Summary({
+  trip,
+  place,
+  fresh,
+  onDone,
+}: SummaryProps & { trip: Trip; place: Place }): ReactNode {
+  const { clockText } = useRuntime();
+  const startMs = Date.parse(trip.startedAt);
+  const endMs = Date.parse(trip.endedAt ?? trip.startedAt);
+  const heading = (
+    <Frame kind="turn" style={styles.heading}>
+      <Icon name={trip.state === "abandoned" ? trip.mode : "flag"} size={48} />
+      <View style={layout.fill}>
+        <Label variant="kicker" tone="accent">
+          {MODE_LABELS[trip.mode]} · {clockText.formatDate(startMs)}
+        </Label>
+        <Label role="heading" variant="title">
+          {TRIP_STATE_LABELS[trip.state]}
+        </Label>
+        <Label variant="headline" numberOfLines={2}>
+          {place.name}
+        </Label>
+      </View>
+    </Frame>
+  );
+
+  return (
+    <MapScreen map={{ camera: usePlaceCamera(place), destination: place }} top={heading}>
+      <ScrollView style={layout.bleed} contentContainerStyle={[layout.bleedContent, styles.body]}>
+        <Entrance style={layout.row}>
+          <Figure caption="Distance" parts={[distanceOf(trip.drivenMeters, useUnits())]} />
+          <Figure caption="Duration" parts={durationOf((endMs - startMs) / 1000)} />
+        </Entrance>
+        <Entrance order={1}>
+          <Reward trip={trip} fresh={fresh} />
+        </Entrance>
+      </ScrollView>
+      <Entrance order={2} style={layout.row}>
+        <SaveDestination place={place} />
+        <ActionButton kind="primary" label="Done" onPress={onDone} style={layout.fill} />
+      </Entrance>
+    </MapScreen>
+  );
+}
+
+/** Only shows a trip: the credit was made when it closed. */
+export function TripSummary({
+  tripId,
+  ...summary
+}: SummaryProps & { tripId: string | null }): ReactNode {
+  const trip = useSelect("trips", ({ trips }) => trips.find(({ id }) => id === tripId));
+  const place = usePlace(trip?.destPlaceId);
+  if (!trip || !place) return <Missing what="trip" onBack={summary.onDone} />;
+  return <Summary trip={trip} place={place} {...summary} />;
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: 108,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+  },
+  body: { gap: space.md },
+  save: { flex: 1.6 },
+});

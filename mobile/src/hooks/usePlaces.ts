@@ -1,0 +1,25 @@
+import type { Place } from "@elseway/shared";
+import { useMemo } from "react";
+import type { MapCamera } from "@/services/map/types";
+import { useSelect } from "./useRuntime";
+
+const PLACE_ZOOM = 16.2;
+
+/** The stored places, by id. */
+export function useStoredPlaces(): ReadonlyMap<string | null, Place> {
+  const places = useSelect("places", (state) => state.places);
+  return useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
+}
+
+/** A place that was opened in this run or is stored on the phone. */
+export function usePlace(id: string | undefined): Place | undefined {
+  const opened = useSelect("device", ({ openedPlaces }) =>
+    id && Object.hasOwn(openedPlaces, id) ? openedPlaces[id] : undefined,
+  );
+  const stored = useSelect("places", ({ places }) => places.find((place) => place.id === id));
+  return opened ?? stored;
+}
+
+export function usePlaceCamera(center: Place): MapCamera {
+  return useMemo(() => ({ kind: "point", center, zoom: PLACE_ZOOM }), [center]);
+}

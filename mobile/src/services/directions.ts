@@ -1,0 +1,35 @@
+import type { LatLng, RouteOption, TravelMode } from "@elseway/shared";
+import type { Fix } from "@/lib/fix";
+import { resolveUnits } from "@/lib/units";
+import type { Stores } from "@/store/stores";
+import type { Services } from "./types";
+
+const MOVING_MPS = 2;
+
+export interface DirectionsService {
+  /** The routes to preview, under the user's settings. Rejects with an `ApiError`. */
+  find(from: Fix, to: LatLng, mode: TravelMode, signal?: AbortSignal): Promise<RouteOption[]>;
+}
+
+export function createDirectionsService(
+  { api, locale }: Services,
+  stores: Stores,
+): DirectionsService {
+  return {
+    find({ lat, lng, heading, speedMps }, to, mode, signal) {
+      const { avoidTolls, avoidHighways, units } = stores.settings.getState();
+      const moving = (speedMps ?? 0) >= MOVING_MPS && heading !== null && heading >= 0;
+      return api.routes(
+        {
+          origin: { lat, lng, heading: moving ? heading : undefined },
+          destination: { lat: to.lat, lng: to.lng },
+          mode,
+          avoidTolls,
+          avoidHighways,
+          units: resolveUnits(units, locale),
+        },
+        signal,
+      );
+    },
+  };
+}
