@@ -8,11 +8,11 @@ export const SOURCES = {
   otherRoutes: "other-routes",
   /** Lines: the part of the chosen route that is behind the user. */
   travelled: "travelled",
-  /** Lines: the chosen route. */
+  /** Lines: the chosen route, or while guiding the part of it that is ahead. */
   route: "route",
   /** Lines: from the route's end to a destination that is off the road. */
   lastLeg: "last-leg",
-  /** Points with `text`: the next street, and each route's time. */
+  /** Points with `text`: the next street, and each route's time with its `id` and `chosen`. */
   plates: "plates",
   /** Points with `id`, `category` and `label`: search results. */
   pins: "pins",
@@ -31,3 +31,10 @@ export const LAYERS = {
   places: "places",
   pins: "pins",
 } as const;
+
+/** The puck's size by zoom: whole at street level, and smaller from higher up. */
+export const PUCK_SCALES: [zoom: number, scale: number][] = [
+  [10, 0.56],
+  [14.5, 0.72],
+  [16, 1],
+];

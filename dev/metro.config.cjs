@@ -1,0 +1,8 @@
+/* eslint-disable @typescript-eslint/no-require-imports */
+const { getDefaultConfig } = require("expo/metro-config");
+const app = require("../mobile/metro.config.cjs");
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = app.resolver.assetExts;
+
+module.exports = config;

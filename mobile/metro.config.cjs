@@ -1,0 +1,8 @@
+/* eslint-disable @typescript-eslint/no-require-imports */
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+// The map's glyphs.
+config.resolver.assetExts.push("pbf");
+
+module.exports = config;

@@ -1,0 +1,98 @@
+import type { TileJson } from "@elseway/shared";
+import type {
+  ExpressionSpecification,
+  FilterSpecification,
+  LayerSpecification,
+  StyleSpecification,
+  VectorSourceSpecification,
+} from "@maplibre/maplibre-gl-style-spec";
+import { clamp } from "../guidance/line";
+import { chosenRoute, type MapContent } from "./content";
+import { mix } from "./pose";
+import { ROUTE_BANDS, type RoutePart } from "./routeBands";
+import { LAYERS, PUCK_SCALES, SOURCES } from "./styleContract";
+
+/** One picture's place in a sprite sheet, in the sheet's pixels. */
+export interface SpriteBox {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+  pixelRatio: number;
+}
+
+/** How the content changes the layers in `LAYERS`. */
+export interface LayerSettings {
+  night: "visible" | "none";
+  places: "visible" | "none";
+  streetNames: FilterSpecification;
+}
+
+export function sourceOf(layer: LayerSpecification): string | undefined {
+  return "source" in layer ? layer.source : undefined;
+}
+
+export function streetsSource(tileJson: TileJson): VectorSourceSpecification {
+  const { tiles, bounds, minzoom, maxzoom } = tileJson;
+  return { type: "vector", tiles, bounds, minzoom, maxzoom };
+}
+
+function narrowed(
+  layer: LayerSpecification | undefined,
+  test: ExpressionSpecification,
+): FilterSpecification {
+  const own = layer && "filter" in layer ? layer.filter : undefined;
+  return own ? ["all", own as ExpressionSpecification, test] : test;
+}
+
+/** A layer of the route, once for each band that the route is cut into. */
+function bandLayers(layer: LayerSpecification, part: RoutePart): LayerSpecification[] {
+  const filter = narrowed(layer, ["==", ["get", "part"], part]);
+  return ROUTE_BANDS.flatMap((source): LayerSpecification[] => {
+    const own = { id: `${layer.id}/${source}`, source, filter };
+    if (layer.type === "symbol") {
+      const turned = { "icon-rotate": part === "ahead" ? 180 : 0 };
+      return [{ ...layer, ...own, layout: { ...layer.layout, ...turned } }];
+    }
+    if (layer.type !== "line") return [];
+    // Caps overlap where two bands meet, which would show as a blot in a translucent line.
+    const translucent = layer.paint?.["line-opacity"] ?? layer.paint?.["line-blur"];
+    const capless = translucent === undefined ? {} : ({ "line-cap": "butt" } as const);
+    return [{ ...layer, ...own, layout: { ...layer.layout, ...capless } }];
+  });
+}
+
+/** A world's layers as a map draws them. Without a region there are no streets to draw. */
+export function drawnLayers(
+  style: StyleSpecification,
+  tiles: TileJson | null,
+): LayerSpecification[] {
+  return style.layers.flatMap((layer) => {
+    const source = sourceOf(layer);
+    if (source === SOURCES.route) return bandLayers(layer, "ahead");
+    if (source === SOURCES.travelled) return bandLayers(layer, "behind");
+    return source === SOURCES.streets && !tiles ? [] : [layer];
+  });
+}
+
+export function layerSettings(style: StyleSpecification, content: MapContent): LayerSettings {
+  const steps = (content.guiding && chosenRoute(content)?.steps) || [];
+  const hidden = [...new Set(steps.map(({ streetName }) => streetName))].filter(Boolean);
+  return {
+    night: content.dimmed ? "visible" : "none",
+    places: content.guiding || content.pins?.length ? "none" : "visible",
+    streetNames: narrowed(
+      style.layers.find(({ id }) => id === LAYERS.streetNames),
+      hidden.length > 0
+        ? ["all", ...hidden.map((name): ExpressionSpecification => ["!=", ["get", "name"], name])]
+        : ["has", "name"],
+    ),
+  };
+}
+
+export function puckScale(zoom: number): number {
+  return PUCK_SCALES.slice(1).reduce((scale, [toZoom, toScale], index) => {
+    const [fromZoom] = PUCK_SCALES[index];
+    return mix(scale, toScale, clamp((zoom - fromZoom) / (toZoom - fromZoom), 0, 1));
+  }, PUCK_SCALES[0][1]);
+}

@@ -1,0 +1,63 @@
+import type { Map as LibreMap } from "maplibre-gl";
+import type { Scene } from "@/lib/map/scene";
+import type { MapViewProps } from "../types";
+
+export interface Gestures {
+  /** Moving the camera now would cancel a drag before it has begun. */
+  isPressed(): boolean;
+  /** Moves the camera without it counting as the user's doing. */
+  unasked(move: () => void): void;
+}
+
+/** Tells the scene and the view when the user takes the camera, and where they leave it. */
+export function watchGestures(
+  map: LibreMap,
+  scene: Scene,
+  view: () => MapViewProps | null,
+  onRelease: () => void,
+): Gestures {
+  let pressed = false;
+  let ownMove = false;
+  let userMoving = false;
+
+  function handOver(): void {
+    const { lat, lng } = map.getCenter().wrap();
+    const angles = { zoom: map.getZoom(), bearing: map.getBearing(), pitch: map.getPitch() };
+    scene.yieldTo({ center: { lat, lng }, ...angles });
+  }
+
+  function begin(): void {
+    if (ownMove || userMoving) return;
+    userMoving = true;
+    handOver();
+    view()?.onUserMove?.();
+  }
+
+  function release(): void {
+    if (!pressed) return;
+    pressed = false;
+    onRelease();
+  }
+
+  map.getCanvas().addEventListener("pointerdown", () => (pressed = true));
+  for (const type of ["pointerup", "pointercancel", "blur"]) window.addEventListener(type, release);
+  map.on("wheel", begin);
+  map.on("movestart", begin);
+  map.on("move", () => userMoving && handOver());
+  map.on("moveend", () => {
+    if (!userMoving) return;
+    userMoving = false;
+    const center = scene.pose()?.center;
+    if (center) view()?.onSettle?.(center);
+  });
+
+  return {
+    isPressed: () => pressed && !userMoving,
+    unasked(move) {
+      ownMove = true;
+      userMoving = false;
+      move();
+      ownMove = false;
+    },
+  };
+}

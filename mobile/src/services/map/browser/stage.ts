@@ -1,0 +1,201 @@
+import type { GeoJSONSource } from "maplibre-gl";
+import type { PuckPose } from "@/lib/map/glide";
+import { cameraOptions, FOLLOW_PITCH, MAX_ZOOM, MIN_ZOOM, type ViewSize } from "@/lib/map/pose";
+import { createScene } from "@/lib/map/scene";
+import { answerTap, thumbBox } from "@/lib/map/taps";
+import type { MapViewProps } from "../types";
+import { adjustLayers, BARE_STYLE, dress, sameRegion, type Outfit } from "./dress";
+import { watchGestures } from "./gestures";
+import { createPacer, PacedMap, until } from "./pacing";
+import { createPuckPicture } from "./puckPicture";
+import type { Supplies } from "./supplies";
+import { retryFailedTiles } from "./tileRetry";
+import { RETRY_MS } from "./tileStore";
+import type { LoadedWorld } from "./worldFiles";
+
+/** A display's one map. Its element moves from view to view, and keeps its tiles and camera. */
+export interface Stage {
+  /** Mirrors what is drawn in `data-world`, `data-routes` and `data-idle`. */
+  element: HTMLElement;
+  /** Call whenever the props or the fix change. */
+  show(view: MapViewProps): void;
+}
+
+/** How long the old world may stay up while the new one is laid out. */
+const CHANGE_LIMIT_MS = 10_000;
+/** How long a change of world waits for tiles that are still downloading. */
+const DOWNLOAD_LIMIT_MS = 1000;
+/** How long a frame waits for its route line, so that the line and the puck move as one. */
+const OVERLAY_LIMIT_MS = { fast: 8, slow: 400 };
+
+function createMap(container: HTMLElement): PacedMap {
+  return new PacedMap({
+    container,
+    style: BARE_STYLE,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: FOLLOW_PITCH,
+    attributionControl: false,
+    trackResize: false,
+    validateStyle: false,
+    // Fading labels would keep drawing frames after every move.
+    fadeDuration: 0,
+    canvasContextAttributes: { contextType: "webgl2", preserveDrawingBuffer: true },
+  });
+}
+
+export function createStage({ tiles, files }: Supplies, firstView: MapViewProps): Stage {
+  const element = document.createElement("div");
+  element.dataset.testid = `map-${firstView.display}`;
+  Object.assign(element.style, { position: "absolute", inset: 0 });
+  const map = createMap(element);
+  const pacer = createPacer(map);
+  const scene = createScene();
+  const placePuck = createPuckPicture(map);
+  const gestures = watchGestures(map, scene, () => view, advance);
+  const reducedMotion = matchMedia("(prefers-reduced-motion: reduce)");
+
+  let view = firstView;
+  let world: LoadedWorld | null = null;
+  let outfit: Outfit | null = null;
+  let adjustedFor: MapViewProps | null = null;
+  let puck: PuckPose | null = null;
+  /** Null while the element is hidden or has no parent. */
+  let size: ViewSize | null = null;
+  const is = { styled: false, stocked: false, running: false, moving: false, stale: false };
+
+  function mirror(name: string, value: unknown): void {
+    if (element.dataset[name] !== String(value)) element.dataset[name] = String(value);
+  }
+
+  function fetchWorld(): void {
+    const id = view.worldId;
+    const arrive = (loaded: LoadedWorld): void => {
+      if (view.worldId === id) world = loaded;
+      void run();
+    };
+    files.world(id).then(arrive, () => setTimeout(fetchWorld, RETRY_MS));
+  }
+
+  async function moveScene(within: ViewSize): Promise<void> {
+    const frame = scene.frame(within, performance.now(), reducedMotion.matches);
+    const { camera, overlays } = frame;
+    is.moving = frame.moving;
+    puck = frame.puck;
+    if (camera) gestures.unasked(() => map.jumpTo(cameraOptions(camera)));
+    overlays.forEach(([id, data]) => map.getSource<GeoJSONSource>(id)?.setData(data));
+    await until(
+      () => overlays.every(([id]) => map.isSourceLoaded(id)),
+      OVERLAY_LIMIT_MS[pacer.isSlow() ? "slow" : "fast"],
+    );
+  }
+
+  /** The old picture stays on the canvas until every tile is ready in the new world. */
+  async function layOutUnseen(): Promise<void> {
+    pacer.drawUnseen();
+    await until(
+      (waitedMs) => map.areTilesLoaded() || (waitedMs > DOWNLOAD_LIMIT_MS && tiles.isLoading()),
+      CHANGE_LIMIT_MS,
+    );
+    is.stale = true;
+  }
+
+  async function drawFrame(within: ViewSize, wanted: LoadedWorld): Promise<void> {
+    const shown = view;
+    const worn = outfit;
+    if (outfit?.world !== wanted || !sameRegion(outfit.tiles, shown.tiles)) {
+      outfit = dress(map, worn, wanted, shown.tiles);
+    }
+    if (outfit !== worn || adjustedFor !== shown) adjustLayers(map, outfit, shown);
+    adjustedFor = shown;
+    if (is.moving && !gestures.isPressed()) await moveScene(within);
+    if (worn && worn.world !== wanted) await layOutUnseen();
+    if (is.stale) {
+      is.stale = false;
+      pacer.draw();
+    }
+    placePuck(wanted, puck);
+    mirror("world", wanted.id);
+    mirror("routes", shown.routes?.length ?? 0);
+  }
+
+  const hasWork = (): boolean =>
+    is.stale ||
+    outfit?.world !== world ||
+    adjustedFor !== view ||
+    (is.moving && !gestures.isPressed());
+
+  async function run(): Promise<void> {
+    mirror("idle", false);
+    if (is.running) return;
+    is.running = true;
+    try {
+      do {
+        await pacer.nextTurn();
+        if (!is.styled || !size || !world) return;
+        await drawFrame(size, world);
+      } while (hasWork());
+      mirror(
+        "idle",
+        is.stocked && world.id === view.worldId && map.loaded() && map.areTilesLoaded(),
+      );
+    } finally {
+      is.running = false;
+    }
+  }
+
+  function advance(): void {
+    is.moving = true;
+    void run();
+  }
+
+  function resize(): void {
+    const { clientWidth: width, clientHeight: height } = element;
+    size = width > 0 && height > 0 ? { width, height } : null;
+    const canvas = map.getCanvas();
+    if (size && (canvas.clientWidth !== width || canvas.clientHeight !== height)) {
+      gestures.unasked(() => map.resize());
+      // A resized canvas is blank, and the browser is about to paint it.
+      if (outfit) pacer.draw();
+    }
+    advance();
+  }
+
+  map.onRepaintWanted = () => {
+    is.stale = true;
+    void run();
+  };
+  map.on("style.load", () => {
+    is.styled = true;
+    advance();
+  });
+  map.on("webglcontextlost", () => (is.styled = false));
+  map.on("click", ({ point, lngLat }) => {
+    const layers = outfit?.tappable ?? [];
+    const { lat, lng } = lngLat.wrap();
+    answerTap(
+      map.queryRenderedFeatures(thumbBox([point.x, point.y]), { layers }),
+      { lat, lng },
+      view,
+    );
+  });
+  void map.once("render", async () => {
+    await files.stock();
+    is.stocked = true;
+    void run();
+  });
+  retryFailedTiles(map, tiles, () => outfit?.tiles?.tiles);
+  new ResizeObserver(resize).observe(element);
+  fetchWorld();
+
+  return {
+    element,
+    show(next) {
+      const worldChanged = next.worldId !== view.worldId;
+      view = next;
+      if (worldChanged) fetchWorld();
+      scene.update(view, view.puck.get(), performance.now());
+      advance();
+    },
+  };
+}
