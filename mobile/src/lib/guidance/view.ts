@@ -35,3 +35,10 @@ export type GuidanceNotice =
   | "signal-lost"
   | "signal-weak"
   | "foreground-only";
+
+/** From the end of the road to a destination that lies away from it. */
+export interface LastLeg {
+  from: LatLng;
+  meters: number;
+  bearing: number;
+}

@@ -32,3 +32,12 @@ function ordinal(count: number): string {
 export function actionOf({ maneuver, roundabout }: Step): string {
   return roundabout?.exit ? `Take the ${ordinal(roundabout.exit)} exit` : ACTIONS[maneuver];
 }
+
+// prettier-ignore
+const COMPASS_POINTS = [
+  "north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest",
+];
+
+export function compassPointOf(bearing: number): string {
+  return COMPASS_POINTS[Math.round(bearing / 45) % COMPASS_POINTS.length];
+}

@@ -1,0 +1,144 @@
+import type { ApiFailure } from "../apiError";
+import type { Fix } from "../fix";
+import { hasSetOut, isArriving, lastLegOf, limitBeforeSettingOut } from "./arrival";
+import { paceFor } from "./camera";
+import { stepOnCard, type Course } from "./course";
+import type { GuidanceEvent } from "./events";
+import { admit, secondsBetween } from "./fixGate";
+import { readMotion, type Motion } from "./motion";
+import { afterArrival, afterJump, count, metersSinceMark } from "./odometer";
+import { positionAt } from "./position";
+import { departurePrompt, duePrompt } from "./prompts";
+import { askIfAllowed, settleRequest, watchEpisode } from "./reroute";
+import { isGood } from "./rules";
+import { initialState, type EngineState, type Transition } from "./state";
+import { follow, trackFrom, type Track } from "./track";
+
+/**
+ * The guidance engine: pure steps from a state and an input to a state and events. All time in it
+ * comes from the fixes, so it behaves the same on a locked phone, in a simulator and in a replay.
+ */
+
+const TRUSTED_SECONDS = 10;
+
+export interface Conditions {
+  online: boolean;
+}
+
+export function begin(course: Course, startMs: number): Transition {
+  const { voice, prompt } = departurePrompt(course, startMs);
+  const state = { ...initialState(course, startMs), voice };
+  return { state, events: [{ kind: "prompt", prompt }] };
+}
+
+function locate(state: EngineState, motion: Motion, mayLeap: boolean): Track {
+  const { course, odometer, track } = state;
+  const isUnderWay =
+    hasSetOut(course, odometer.meters) ||
+    hasSetOut(course, odometer.meters + metersSinceMark(odometer, motion));
+  const limitMeters = isUnderWay ? Infinity : limitBeforeSettingOut(course, track);
+  return follow(track, motion, course, { limitMeters, mayLeap });
+}
+
+function hasTurned(course: Course, before: Track, after: Track): boolean {
+  const stepBefore = stepOnCard(course, before.position.alongMeters);
+  return after.fit === "sure" && stepOnCard(course, after.position.alongMeters) > stepBefore;
+}
+
+/** Takes in one accepted fix. */
+function observe(before: EngineState, fix: Fix, { online }: Conditions): Transition {
+  const { course, trusted } = before;
+  const motion = readMotion(before.motion, fix, course.rules);
+  const track = locate(before, motion, !online || before.reroute.failure !== null);
+  const odometer = count(before.odometer, track, motion);
+
+  if (hasSetOut(course, odometer.meters) && isArriving(course, track, before.motion, motion)) {
+    const final = afterArrival(odometer, course.line.lengthMeters);
+    return {
+      state: { ...before, motion, track, odometer: final, arrived: true },
+      events: [{ kind: "arrived", lastLeg: lastLegOf(course, motion) }],
+    };
+  }
+
+  const { reroute, events } = watchEpisode(before.reroute, track, motion.timeMs);
+  const keepsTrust = trusted && !isGood(fix) && secondsBetween(trusted, fix) < TRUSTED_SECONDS;
+  // Someone who comes back to the route needs its prompts afresh.
+  const isBack = before.track.status === "off" && track.status === "on";
+  const state = {
+    ...before,
+    motion,
+    trusted: keepsTrust ? trusted : motion,
+    track,
+    odometer,
+    reroute,
+    voice: isBack ? { ...before.voice, spent: [] } : before.voice,
+    pace: paceFor(before.pace, motion.speedMps, course.rules),
+  };
+  return { state, events: hasTurned(course, before.track, track) ? [{ kind: "turned" }] : events };
+}
+
+/** Decides what to ask for and what to say, now that the position is up to date. */
+function respond(state: EngineState, { online }: Conditions): Transition {
+  const { course, track, motion, trusted } = state;
+  if (!motion || !trusted) return { state, events: [] };
+
+  const wantsRoute = online && track.status !== "on";
+  const { reroute, events } = askIfAllowed(state.reroute, wantsRoute, trusted, motion.timeMs);
+  const due = duePrompt(state.voice, course, track, motion);
+  return {
+    state: { ...state, reroute, voice: due?.voice ?? state.voice },
+    events: due ? [...events, { kind: "prompt", prompt: due.prompt }] : events,
+  };
+}
+
+/**
+ * Takes in the fixes of one delivery, in any order. Prompts and requests are decided after the
+ * latest, so a batch yields nothing stale. With no fixes, it responds to changed conditions.
+ */
+export function advance(
+  before: EngineState,
+  fixes: readonly Fix[],
+  conditions: Conditions,
+): Transition {
+  if (before.arrived) return { state: before, events: [] };
+  let state = before;
+  const events: GuidanceEvent[] = [];
+
+  for (const given of [...fixes].sort((a, b) => a.timeMs - b.timeMs)) {
+    const { gate, accepted, jumped } = admit(state.gate, given);
+    state = { ...state, gate, poorFixes: isGood(given) ? 0 : state.poorFixes + 1 };
+    if (jumped) state = { ...state, motion: null, odometer: afterJump(state.odometer) };
+    for (const fix of accepted) {
+      const observed = observe(state, fix, conditions);
+      state = observed.state;
+      events.push(...observed.events);
+      if (state.arrived) return { state, events };
+    }
+  }
+
+  // What must be said or asked comes first, so that nothing less urgent holds it up.
+  const response = respond(state, conditions);
+  return { state: response.state, events: [...response.events, ...events] };
+}
+
+/** Swaps in the route that the request in flight brought, and finds the user on it at once. */
+export function takeRoute(before: EngineState, course: Course): Transition {
+  const { motion, reroute, odometer } = before;
+  if (!motion || !reroute.pendingFrom || before.arrived) return { state: before, events: [] };
+
+  const askedAtMs = reroute.askedAtMs ?? motion.timeMs;
+  const swapped: EngineState = {
+    ...before,
+    course,
+    track: trackFrom(positionAt(0, motion.speedMps, askedAtMs), "approaching"),
+    reroute: settleRequest(reroute, null),
+    voice: { spent: [], spokeAtMs: askedAtMs },
+  };
+  const track = locate(swapped, motion, false);
+  return respond({ ...swapped, track, odometer: count(odometer, track, motion) }, { online: true });
+}
+
+export function failRequest(state: EngineState, failure: ApiFailure): Transition {
+  const reroute = state.reroute.pendingFrom ? settleRequest(state.reroute, failure) : state.reroute;
+  return { state: { ...state, reroute }, events: [] };
+}

@@ -1,0 +1,61 @@
+import { metersBetween, type LatLng } from "@elseway/shared";
+import { ARRIVAL_METERS } from "./rules";
+import type { Track } from "./track";
+
+const LEAST_MOVE_METERS = 30;
+const LEAST_MOVE_ACCURACIES = 3;
+/** With a corner in it, the route inside the arrival circle is longer than its radius. */
+const ARRIVAL_BEND_METERS = 15;
+
+interface Mark extends LatLng {
+  accuracyMeters: number;
+}
+
+/** The distance covered. It never falls, and neither jitter nor skipped route adds to it. */
+export interface Odometer {
+  meters: number;
+  /** How far along the route has been counted. Null after leaving it, until the user is placed. */
+  countedMeters: number | null;
+  /** Where the count last rose. */
+  mark: Mark | null;
+}
+
+export const NEW_ODOMETER: Odometer = { meters: 0, countedMeters: 0, mark: null };
+
+/** The straight move since the mark, or nothing if it could be noise. */
+export function metersSinceMark({ mark }: Odometer, fix: Mark): number {
+  if (!mark) return 0;
+  const noiseMeters = LEAST_MOVE_ACCURACIES * Math.max(mark.accuracyMeters, fix.accuracyMeters);
+  const meters = metersBetween(mark, fix);
+  return meters > LEAST_MOVE_METERS && meters > noiseMeters ? meters : 0;
+}
+
+export function count(odometer: Odometer, { status, fit, position }: Track, fix: Mark): Odometer {
+  const here = { lat: fix.lat, lng: fix.lng, accuracyMeters: fix.accuracyMeters };
+  const unmoved = odometer.mark ? odometer : { ...odometer, mark: here };
+  if (status === "on" && fit === "none") return unmoved;
+
+  if (status === "on" && fit !== "rejoined" && odometer.countedMeters !== null) {
+    const gainMeters = position.alongMeters - odometer.countedMeters;
+    return gainMeters > 0
+      ? { meters: odometer.meters + gainMeters, countedMeters: position.alongMeters, mark: here }
+      : unmoved;
+  }
+
+  const movedMeters = metersSinceMark(odometer, fix);
+  const meters = odometer.meters + movedMeters;
+  if (status === "on") return { meters, countedMeters: position.alongMeters, mark: here };
+  return { meters, countedMeters: null, mark: movedMeters > 0 ? here : unmoved.mark };
+}
+
+/** Forgets where the user was, so that the way from there earns nothing. */
+export function afterJump({ meters }: Odometer): Odometer {
+  return { meters, countedMeters: null, mark: null };
+}
+
+/** Adds the last metres, which arriving cuts short. Any route before them was skipped. */
+export function afterArrival(odometer: Odometer, lengthMeters: number): Odometer {
+  const leftMeters = lengthMeters - (odometer.countedMeters ?? 0);
+  const isAtEnd = leftMeters <= ARRIVAL_METERS + ARRIVAL_BEND_METERS;
+  return { ...odometer, meters: odometer.meters + (isAtEnd ? leftMeters : ARRIVAL_METERS) };
+}
