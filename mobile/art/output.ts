@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
-import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { existsSync, readdirSync } from "node:fs";
+import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -10,22 +10,27 @@ export function assetPath(name: string): string {
   return path.join(ASSETS, name);
 }
 
-/** Replaces a file in one step, and only if it changed, so no reader ever sees half of it. */
-export async function writeAsset(name: string, content: string | Uint8Array): Promise<void> {
+/** Replaces a file in one step, so no reader ever sees half of it. Says whether it changed. */
+export async function writeAsset(name: string, content: string | Uint8Array): Promise<boolean> {
   const file = assetPath(name);
   const bytes = Buffer.from(content);
-  if (existsSync(file) && bytes.equals(await readFile(file))) return;
+  if (existsSync(file) && bytes.equals(await readFile(file))) return false;
   await mkdir(path.dirname(file), { recursive: true });
   const draft = path.join(path.dirname(file), `.${randomUUID()}`);
   await writeFile(draft, bytes);
   await rename(draft, file);
+  return true;
 }
 
-/** Deletes what a folder holds besides its index and the names given. */
+/** What has been built into a folder, in order of name. */
+export function builtIn(folder: string): string[] {
+  const names = readdirSync(assetPath(folder));
+  return names.filter((name) => name !== "index.ts" && !name.startsWith(".")).sort();
+}
+
 export async function keepOnly(folder: string, names: readonly string[]): Promise<void> {
-  for (const entry of await readdir(assetPath(folder))) {
-    const kept = entry === "index.ts" || entry.startsWith(".") || names.includes(entry);
-    if (!kept) await rm(assetPath(`${folder}/${entry}`), { recursive: true, force: true });
+  for (const stale of builtIn(folder).filter((name) => !names.includes(name))) {
+    await rm(assetPath(`${folder}/${stale}`), { recursive: true, force: true });
   }
 }
 
@@ -57,7 +62,7 @@ interface Index {
 }
 
 /** Writes the module through which the app reaches a folder's files. */
-export function writeIndex(folder: string, { name, uses, type, listing }: Index): Promise<void> {
+export function writeIndex(folder: string, { name, uses, type, listing }: Index): Promise<boolean> {
   const lines = [
     "// Written by `npm run art`.",
     "/* eslint-disable @typescript-eslint/no-require-imports */",

@@ -3,10 +3,13 @@ import { type Font, openSync } from "fontkit";
 
 const { resolve } = createRequire(import.meta.url);
 
-/** "Baloo2_600SemiBold" comes from "@expo-google-fonts/baloo-2". */
+/** "Baloo2_600SemiBold" is a face of "Baloo 2". */
+export function typefaceName(family: string): string {
+  return family.split("_")[0].replace(/(?<=[a-z])(?=[A-Z\d])/g, " ");
+}
+
 function packageOf(family: string): string {
-  const words = family.split("_")[0].replace(/(?<=[a-z])(?=[A-Z\d])/g, "-");
-  return `@expo-google-fonts/${words.toLowerCase()}`;
+  return `@expo-google-fonts/${typefaceName(family).toLowerCase().replaceAll(" ", "-")}`;
 }
 
 export function fontFile(family: string): string {

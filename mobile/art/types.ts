@@ -13,17 +13,17 @@ export interface Sprite {
 
 /** The pictures that the app itself places. A world adds its own for its style to use. */
 export type RequiredSprite =
-  /** Points up, anchored at its centre. About 64 across; drawn smaller outside guidance. */
+  /** Points up, anchored at its centre. 64 to 84 across; drawn smaller outside guidance. */
   | "puck"
   /** Anchored at the foot. */
   | "destination"
   | `pin-${Category}`
-  /** A direction mark on the route, pointing right. */
+  /** A direction mark on the route, pointing right, at its size in guidance. */
   | "route-mark"
   /** Behind the next street's name and a route's time. */
   | "plate";
 
-export const SAMPLE_RATE = 32_000;
+export const SAMPLE_RATE = 24_000;
 
 /** What `npm run art` builds for a world: the default export of its `art/index.ts`. */
 export interface WorldArt {

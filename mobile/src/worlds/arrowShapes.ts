@@ -27,8 +27,7 @@ export interface ArrowShape {
 
 type ArrowStep = Pick<Step, "maneuver" | "drivingSide" | "roundabout">;
 
-const HUB: Point = [50, 52];
-const RING_RADIUS = 19;
+const RING_RADIUS = 21;
 const ROUNDABOUT_STEP_DEGREES = 45;
 
 function polar([x, y]: Point, radius: number, degrees: number): Point {
@@ -80,13 +79,19 @@ function flipStroke({ shaft, headDegrees }: ArrowStroke): ArrowStroke {
 }
 
 function mirror(shape: ArrowShape): ArrowShape {
-  return { ...shape, strokes: shape.strokes.map(flipStroke), ghosts: shape.ghosts.map(flip) };
+  const hub = shape.hub && { hub: flip([shape.hub])[0] };
+  return {
+    ...shape,
+    ...hub,
+    strokes: shape.strokes.map(flipStroke),
+    ghosts: shape.ghosts.map(flip),
+  };
 }
 
 const AHEAD = arrow({ shaft: points("50,92 50,34"), headDegrees: 0 });
 const SLIGHT = arrow(bend([36, 92], 28, 30, 42, 14));
 const TURN = arrow(bend([24, 92], 34, 22, 90, 20));
-const SHARP = arrow(bend([22, 92], 58, 15, 135, 26), 0.9);
+const SHARP = arrow(bend([22, 92], 66, 9, 135, 41), 0.9);
 const U_TURN = arrow(bend([24, 92], 54, 22, 180, 24), 0.9);
 const KEEP = arrow({ shaft: shift(48, 70, 32), headDegrees: 0 }, 0.9, shift(48, 24, 18));
 const EXIT = arrow(bend([30, 92], 16, 34, 45, 30), 0.9, points("30,92 30,12"));
@@ -112,18 +117,30 @@ const SHAPES: Record<Exclude<Maneuver, "roundabout">, ArrowShape> = {
   arrive: emblem("22,8 32,8 32,14 86,14 72,34 86,54 32,54 32,82 42,82 42,92 12,92 12,82 22,82"),
   stairs: emblem("8,88 8,68 29,68 29,50 50,50 50,32 71,32 71,14 92,14 92,88"),
   ferry: emblem(
-    "6,52 24,52 24,32 42,32 42,14 58,14 58,32 76,32 76,52 94,52 80,74 20,74",
-    "8,82 22,86 36,82 50,86 64,82 78,86 92,82 92,90 78,94 64,90 50,94 36,90 22,94 8,90",
+    "18,44 22,28 33,28 30,12 43,12 48,28 62,28 74,44",
+    "8,52 93,52 77,73 14,73",
+    "8,81 22,85 36,81 50,85 64,81 78,85 92,81 92,88 78,92 64,88 50,92 36,88 22,92 8,88",
   ),
 };
 
-/** Anticlockwise, leaving at the nearest eighth of a turn. */
+function aroundRing(
+  hub: Point,
+  leaveDegrees: number,
+  out: Point[],
+  headDegrees: number,
+): ArrowShape {
+  const shaft: Point[] = [[hub[0], 94], ...arc(hub, RING_RADIUS, 180, leaveDegrees), ...out];
+  return { ...arrow({ shaft, headDegrees }, 0.7, arc(hub, RING_RADIUS, -10, 360)), hub };
+}
+
+/** Anticlockwise, leaving at the nearest eighth of a turn. The ring moves aside for the exit. */
 function roundabout(turnDegrees: number): ArrowShape {
-  const nearest = Math.round(turnDegrees / ROUNDABOUT_STEP_DEGREES) * ROUNDABOUT_STEP_DEGREES;
+  const eighths = Math.round(Math.abs(turnDegrees) / ROUNDABOUT_STEP_DEGREES);
   // Going all the way round leaves beside the way in, not on top of it.
-  const exit = Math.abs(nearest) >= 180 ? -140 : Math.max(-125, Math.min(125, nearest)) + 0;
-  const shaft: Point[] = [[HUB[0], 95], ...arc(HUB, RING_RADIUS, 180, exit), polar(HUB, 31, exit)];
-  return { ...arrow({ shaft, headDegrees: exit }, 0.62, arc(HUB, RING_RADIUS, 0, 360)), hub: HUB };
+  if (eighths >= 4) return aroundRing([60, 36], -110, points("30,54 30,68"), -180);
+  const exit = Math.sign(turnDegrees) * Math.min(125, eighths * ROUNDABOUT_STEP_DEGREES) + 0;
+  const hub = polar([50, 48], -12, exit);
+  return aroundRing(hub, exit, [polar(hub, exit === 0 ? 36 : 39, exit)], exit);
 }
 
 export function maneuverShape({ maneuver, drivingSide, roundabout: ring }: ArrowStep): ArrowShape {
@@ -136,9 +153,9 @@ export function maneuverShape({ maneuver, drivingSide, roundabout: ring }: Arrow
 }
 
 const LANE_TAIL: Point = [50, 94];
-const LANE_SLIGHT = bend(LANE_TAIL, 34, 24, 45, 18);
-const LANE_TURN = bend(LANE_TAIL, 24, 16, 90, 10);
-const LANE_SHARP = bend(LANE_TAIL, 44, 11, 135, 16);
+const LANE_SLIGHT = bend(LANE_TAIL, 18, 24, 45, 30);
+const LANE_TURN = bend(LANE_TAIL, 26, 16, 90, 12);
+const LANE_SHARP = bend(LANE_TAIL, 44, 8, 135, 22);
 const LANE_U_TURN = bend(LANE_TAIL, 52, 15, 180, 16);
 
 const LANE_STROKES: Record<TurnDirection, ArrowStroke> = {
@@ -154,6 +171,7 @@ const LANE_STROKES: Record<TurnDirection, ArrowStroke> = {
 
 /** A lane on the route shows the way to follow, with its other ways as ghosts. */
 export function laneShape({ directions, use }: Lane, drivingSide: DrivingSide): ArrowShape {
+  if (directions.length === 1) return maneuverShape({ maneuver: directions[0], drivingSide });
   const strokeOf = (direction: TurnDirection): ArrowStroke =>
     direction === "u-turn" && drivingSide === "left" ? LANE_U_TURN : LANE_STROKES[direction];
   const others = use ? directions.filter((direction) => direction !== use) : [];

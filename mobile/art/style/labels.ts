@@ -1,0 +1,52 @@
+import { LAYERS } from "@/lib/map/styleContract";
+import type { Lettering, MapDesign } from "./design";
+import { byField, type Expression, is } from "./expressions";
+import { type Layer, type Scope, symbol } from "./layers";
+import { lettered } from "./lettering";
+
+/** Lesser ways are named only from closer in. The layer's filter is left for the map to set. */
+function streetName(): Expression {
+  const only = (...classes: string[]): Expression => [
+    "case",
+    is("class", ...classes),
+    ["get", "label"],
+    "",
+  ];
+  const streets = only("motorway", "major", "minor", "pedestrian");
+  return ["step", ["zoom"], only("motorway", "major"), 14, streets, 16, ["get", "label"]];
+}
+
+function streetNames(style: Lettering): Layer {
+  const layout = {
+    "symbol-placement": "line",
+    "symbol-spacing": 320,
+    "symbol-sort-key": byField("class", { motorway: 0, major: 1, minor: 2 }, 3),
+    "text-pitch-alignment": "viewport",
+    "text-max-angle": 28,
+    "text-padding": 9,
+  } as const;
+  const looks = [lettered(style, streetName()), { layout }];
+  return { ...symbol("road_label", looks, { minzoom: 12 }), id: LAYERS.streetNames };
+}
+
+function placeNames(style: Lettering, kinds: string[], padding: number, zooms: Scope): Layer {
+  const rank: Expression = ["get", "rank"];
+  const layout = { "symbol-sort-key": rank, "text-padding": padding };
+  return symbol("place_label", [lettered(style, ["get", "name"]), { layout }], {
+    ...zooms,
+    filter: is("kind", ...kinds),
+  });
+}
+
+/** Where names compete for room, the later layer wins. */
+export function labelLayers({ labels }: MapDesign): Layer[] {
+  return [
+    symbol("house_number", [lettered(labels.houseNumber, ["get", "number"])], { minzoom: 17.6 }),
+    placeNames(labels.park, ["park"], 14, { minzoom: 13 }),
+    streetNames(labels.street),
+    placeNames(labels.water, ["water"], 14, { minzoom: 10 }),
+    placeNames(labels.district, ["district"], 20, { minzoom: 11.5, maxzoom: 15.5 }),
+    placeNames(labels.district, ["village"], 14, { minzoom: 10, maxzoom: 15.5 }),
+    placeNames(labels.town, ["city", "town"], 10, { maxzoom: 13.5 }),
+  ];
+}

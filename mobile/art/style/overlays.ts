@@ -1,0 +1,110 @@
+import { puckScale } from "@/lib/map/style";
+import { LAYERS, SOURCES } from "@/lib/map/styleContract";
+import type { Lettering, MapDesign } from "./design";
+import { byZoom, type Expression, GUIDANCE_ZOOM, HOME_ZOOM, sized, TAPERS } from "./expressions";
+import { background, type Layer, type Stroke, strokes, symbol, type SymbolLook } from "./layers";
+import { lettered } from "./lettering";
+
+type Layout = SymbolLook["layout"];
+
+const ALWAYS_DRAWN: Layout = { "icon-allow-overlap": true, "icon-ignore-placement": true };
+
+export function nightLayer({ night }: MapDesign): Layer {
+  const veil = background({ "background-color": night.color, "background-opacity": night.opacity });
+  return { ...veil, id: LAYERS.night, layout: { visibility: "none" } };
+}
+
+export function routeLayers({ route }: MapDesign): Layer[] {
+  const along = (source: string, pens: Stroke[]): Layer[] =>
+    strokes({ source }, pens, { taper: TAPERS.route });
+  const marks: Layout = {
+    ...ALWAYS_DRAWN,
+    "symbol-placement": "line",
+    "symbol-spacing": 30,
+    "icon-image": "route-mark",
+    "icon-size": sized([0.36, 1], TAPERS.route),
+    "icon-rotation-alignment": "map",
+  };
+  return [
+    ...along(SOURCES.otherRoutes, route.others),
+    ...along(SOURCES.travelled, route.travelled),
+    ...along(SOURCES.lastLeg, route.lastLeg),
+    ...along(SOURCES.route, route.chosen),
+    symbol({ source: SOURCES.route }, [{ layout: marks }], { minzoom: 11 }),
+  ];
+}
+
+function pinLooks(style: Lettering, namedFromZoom: number, more: Layout): Partial<SymbolLook>[] {
+  const layout: Layout = {
+    "icon-image": ["concat", "pin-", ["get", "category"]],
+    "icon-anchor": "bottom",
+    "text-anchor": "top",
+    "text-offset": [0, 0.15],
+    "text-optional": true,
+    ...more,
+  };
+  return [lettered(style, ["step", ["zoom"], "", namedFromZoom, ["get", "label"]]), { layout }];
+}
+
+/** A few of the best places on the home map, and more of them with each step closer. */
+function placePins(style: Lettering): Layer {
+  const best = (rank: number): Expression => [
+    "all",
+    ["!=", ["get", "category"], "other"],
+    ["<=", ["get", "rank"], rank],
+  ];
+  const looks = pinLooks(style, 16, {
+    "symbol-sort-key": ["get", "rank"],
+    "icon-size": byZoom([14, 0.84], [GUIDANCE_ZOOM, 0.94]),
+    "icon-padding": ["step", ["zoom"], 20, 18, 6],
+  });
+  const filter: Expression = ["step", ["zoom"], best(2), 17, best(3), 18, true];
+  return { ...symbol("poi", looks, { minzoom: 14, filter }), id: LAYERS.places };
+}
+
+/** A route's time sits close to its line; the next street's name stands well clear of the turn. */
+function plates(style: Lettering): Layer {
+  const lift = byZoom([HOME_ZOOM, ["literal", [0, -20]]], [16.5, ["literal", [0, -34]]]);
+  const passedOver: Expression = ["==", ["get", "chosen"], false];
+  const raised: SymbolLook = {
+    layout: {
+      "text-size": ["case", passedOver, Math.round(style.size * 0.86), style.size],
+      "text-max-width": 16,
+      "icon-allow-overlap": true,
+      "text-allow-overlap": true,
+    },
+    paint: {
+      "icon-translate": lift,
+      "icon-translate-anchor": "viewport",
+      "text-translate": lift,
+      "text-translate-anchor": "viewport",
+      "text-opacity": ["case", passedOver, 0.72, 1],
+    },
+  };
+  const text = lettered({ plate: "plate", ...style }, ["get", "text"]);
+  return symbol({ source: SOURCES.plates }, [text, raised]);
+}
+
+export function markerLayers({ labels }: MapDesign): Layer[] {
+  const results = pinLooks(labels.pin, 13, { "icon-allow-overlap": true });
+  const destination: Layout = {
+    "icon-image": "destination",
+    "icon-anchor": "bottom",
+    "icon-size": byZoom([HOME_ZOOM, 0.82], [GUIDANCE_ZOOM, 1]),
+    "icon-allow-overlap": true,
+  };
+  const puck: Layout = {
+    ...ALWAYS_DRAWN,
+    "icon-image": "puck",
+    "icon-size": byZoom([HOME_ZOOM, puckScale(HOME_ZOOM)], [16.5, puckScale(16.5)]),
+    "icon-rotate": ["get", "rotation"],
+    "icon-rotation-alignment": "viewport",
+  };
+  return [
+    placePins(labels.pin),
+    { ...symbol({ source: SOURCES.pins }, results), id: LAYERS.pins },
+    symbol({ source: SOURCES.destination }, [{ layout: destination }]),
+    plates(labels.plate),
+    symbol({ source: SOURCES.puck }, [{ layout: puck }]),
+  ];
+}

@@ -1,0 +1,99 @@
+import { createRequire } from "node:module";
+import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
+import { type Browser, chromium } from "@playwright/test";
+import type * as MapLibre from "maplibre-gl";
+import sharp from "sharp";
+import { glyphRange } from "../glyphs/ranges";
+import { type SpriteSheet, spriteSheet } from "../steps/sprites";
+import { composeStyle } from "../style/compose";
+import type { WorldArt } from "../types";
+import { type Scene, stage } from "./scene";
+import type { View } from "./view";
+
+declare const maplibregl: typeof MapLibre;
+
+type Files = (name: string) => Buffer;
+
+const LIBRARY = createRequire(import.meta.url).resolve("maplibre-gl");
+/** Never reached: the page's requests for it are answered from memory. */
+const ART = "http://art.localhost/";
+const ANY_ORIGIN = { "access-control-allow-origin": "*" };
+const PATIENCE_MS = 180_000;
+
+/** The sprite sheet, and glyph ranges that are drawn when first asked for. */
+function artFiles(sheet: SpriteSheet): Files {
+  const glyphs: Record<string, Buffer> = {};
+  return (name) => {
+    if (name.endsWith(".png")) return sheet.png;
+    if (name.endsWith(".json")) return Buffer.from(JSON.stringify(sheet.index));
+    const [family, range] = name.split("/");
+    return (glyphs[name] ??= Buffer.from(glyphRange(family, range)));
+  };
+}
+
+async function shoot(browser: Browser, files: Files, view: View, scene: Scene): Promise<Buffer> {
+  const [width, height] = view.size;
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: view.scale,
+  });
+  page.on("console", (message) => {
+    if (!message.text().includes("GL Driver")) console.warn(message.text());
+  });
+  // Tiles are fetched from here too, because the API lets only the app's own origins read them.
+  await page.route(/^http/, async (route) => {
+    const address = route.request().url();
+    if (address.startsWith(ART)) {
+      return route.fulfill({ headers: ANY_ORIGIN, body: files(address.slice(ART.length)) });
+    }
+    const answer = await fetch(address);
+    const body = Buffer.from(await answer.arrayBuffer());
+    return route.fulfill({ status: answer.status, headers: ANY_ORIGIN, body });
+  });
+  await page.setContent(
+    '<body style="margin:0;overflow:hidden"><div id="map" style="height:100vh">',
+  );
+  await page.addScriptTag({ path: LIBRARY });
+  const style: StyleSpecification = {
+    ...scene.style,
+    sprite: `${ART}sprites`,
+    glyphs: `${ART}{fontstack}/{range}`,
+  };
+  await page.evaluate(
+    (json) => {
+      const { padding, ...options } = JSON.parse(json);
+      const map = new maplibregl.Map({
+        container: "map",
+        attributionControl: false,
+        fadeDuration: 0,
+        ...options,
+      });
+      if (padding) map.setPadding(padding);
+      map.on("error", ({ error }) => console.error(error.message));
+      map.once("idle", () => document.body.classList.add("drawn"));
+    },
+    JSON.stringify({ ...scene.camera, style }),
+  );
+  await page.waitForSelector(".drawn", { timeout: PATIENCE_MS });
+  const picture = await page.screenshot({ timeout: PATIENCE_MS });
+  await page.close();
+  return view.grey ? sharp(picture).greyscale().toBuffer() : picture;
+}
+
+/** Draws a world's map from its sources, in Chromium with MapLibre GL JS: a PNG for each view. */
+export async function photograph(worldId: string, art: WorldArt, views: View[]): Promise<Buffer[]> {
+  const style = composeStyle(worldId, art.map);
+  const files = artFiles(await spriteSheet(art));
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium",
+    args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"],
+  });
+  try {
+    const pictures: Buffer[] = [];
+    for (const view of views)
+      pictures.push(await shoot(browser, files, view, await stage(style, view)));
+    return pictures;
+  } finally {
+    await browser.close();
+  }
+}

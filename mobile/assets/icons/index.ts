@@ -1,0 +1,9 @@
+// Written by `npm run art`.
+/* eslint-disable @typescript-eslint/no-require-imports */
+import type { BundledFile } from "../../src/worlds/assetTypes";
+
+export const APP_ICON_PICTURES: Record<string, BundledFile> = {
+  "afterglow-dart": require("./afterglow-dart-small.jpg"),
+  "afterglow-sundown": require("./afterglow-sundown-small.jpg"),
+  "default": require("./default-small.jpg"),
+};

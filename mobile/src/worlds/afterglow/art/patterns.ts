@@ -1,0 +1,70 @@
+import type { Sprite } from "../../../../art/types";
+import { boxPath, circlePath, filled, group, noise, repeat, stroked } from "../../svg";
+import type { SvgMarkup } from "../../types";
+import { BLUSH, CYAN, GRID, ICE, MAGENTA, NIGHT, VIOLET } from "../palette";
+
+export const WATER = "#04122F";
+export const GREEN = "#04191F";
+
+/** Each tile carries its own ground colour, so one pass draws both. */
+function tile(size: number, ground: string, ...marks: SvgMarkup[]): Sprite {
+  const markup = filled(boxPath(0, 0, size, size), ground) + marks.join("");
+  return { width: size, height: size, markup };
+}
+
+function doubled({ width, height, markup }: Sprite): Sprite {
+  return { width: width * 2, height: height * 2, markup: group({ transform: "scale(2)" }, markup) };
+}
+
+function scanlines(): Sprite {
+  const lines = repeat(32, (row) => `M0 ${row * 6 + 3}H192`);
+  const glints = repeat(9, (glint) => {
+    const length = 12 + noise(glint, 4) * 26;
+    const x = 2 + ((glint * 0.382 + noise(glint, 5) * 0.15) % 1) * (188 - length);
+    const y = Math.floor(glint * 3.5 + noise(glint, 6) * 2) * 6 + 3;
+    const strength = { "stroke-opacity": 0.4 + noise(glint, 7) * 0.4 };
+    return stroked(`M${x} ${y}h${length}`, glint % 2 ? MAGENTA : CYAN, 1.2, strength);
+  });
+  return tile(192, WATER, stroked(lines, "#0B2C5E", 1), glints);
+}
+
+function wall(ground: string, lights: string[], seed: number): Sprite {
+  const windows = repeat(48, (pane) => {
+    const luck = noise(pane, seed);
+    const box = boxPath((pane % 6) * 10.667 + 2.5, Math.floor(pane / 6) * 8 + 2.5, 5.5, 3);
+    const color = lights[Math.floor(noise(pane, seed + 1) * lights.length)];
+    return filled(box, color, { "fill-opacity": luck > 0.52 ? luck : 0.1 });
+  });
+  return tile(64, ground, windows);
+}
+
+const grid = tile(32, NIGHT, stroked("M0 .5H32M.5 0V32", GRID, 0.8));
+const mesh = tile(16, GREEN, stroked("M0 0l16 16M16 0 0 16", "#0A4444", 0.55));
+const furrows = tile(16, "#07111F", stroked("M0 4h16M0 12h16", "#12303F", 0.8));
+const grains = repeat(16, (grain) =>
+  circlePath(
+    (grain % 4) * 8 + 1 + noise(grain, 8) * 6,
+    (grain >> 2) * 8 + 1 + noise(grain, 9) * 6,
+    0.6,
+  ),
+);
+const sand = tile(32, "#1F0F33", filled(grains, "#E0569F", { "fill-opacity": 0.7 }));
+const water = scanlines();
+
+export const PATTERNS: Record<string, Sprite> = {
+  grid,
+  mesh,
+  furrows,
+  sand,
+  water,
+  "grid-near": doubled(grid),
+  "mesh-near": doubled(mesh),
+  "furrows-near": doubled(furrows),
+  "sand-near": doubled(sand),
+  "water-near": doubled(water),
+  uncharted: tile(32, "#060414", stroked("M13 16h6M16 13v6", "#2B2270", 0.8)),
+  "city-lights": tile(8, "#120A34", filled(circlePath(4, 4, 0.7), "#3B2A94")),
+  "wall-violet": wall("#140F42", [VIOLET, VIOLET, "#9F94FF", "#FFC46B"], 11),
+  "wall-cyan": wall("#0E1440", [CYAN, "#1796C4", ICE], 23),
+  "wall-magenta": wall("#1D0C38", [MAGENTA, MAGENTA, BLUSH], 37),
+};

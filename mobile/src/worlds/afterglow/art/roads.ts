@@ -1,0 +1,77 @@
+import type { MapDesign, RoadDesign } from "../../../../art/style/design";
+import { byZoom, CLOSE_ZOOM, type Expression, is } from "../../../../art/style/expressions";
+import { BLUSH, CYAN, LILAC, LIME, MAGENTA, MINT, NIGHT, ORANGE, WHITE } from "../palette";
+
+const BLUE = "#5C6BFF";
+const PALE_TUBE = "#CBC8FF";
+
+function motorwayOr(motorway: string, major: string): Expression {
+  return ["case", is("class", "motorway"), motorway, major];
+}
+
+/** Twin tubes over a wide blur. From far off the pair closes up into one line of light. */
+export const ROADS: RoadDesign = {
+  major: {
+    under: [
+      {
+        color: motorwayOr("#FF5A3D", MAGENTA),
+        width: [30, 72],
+        blur: [13, 22],
+        opacity: 0.7,
+        cap: "butt",
+      },
+    ],
+    casing: [
+      {
+        color: byZoom([11, motorwayOr(ORANGE, "#FF5CB1")], [14, motorwayOr("#FFCBA8", BLUSH)]),
+        width: [8.4, 36],
+      },
+    ],
+    surface: [
+      { color: "#2A0626", width: [4.8, 30], minzoom: 12.5, opacity: byZoom([12.5, 0], [13.5, 1]) },
+    ],
+    markings: [{ color: MAGENTA, width: [0.6, 1.6], dash: [5, 6], minzoom: CLOSE_ZOOM }],
+    over: [{ color: MAGENTA, width: [4.8, 30], opacity: 0.16, cap: "butt", minzoom: CLOSE_ZOOM }],
+  },
+  minor: {
+    under: [
+      { color: BLUE, width: [15, 44], blur: [6, 12], opacity: 0.6, cap: "butt", minzoom: 13.5 },
+    ],
+    casing: [
+      { color: byZoom([11, "#2E2A8C"], [13, "#5F62E6"], [14.2, PALE_TUBE]), width: [5, 24] },
+    ],
+    surface: [
+      { color: "#161052", width: [2.6, 19], minzoom: 13.2, opacity: byZoom([13.2, 0], [14, 1]) },
+    ],
+    markings: [{ color: BLUE, width: [0.4, 1], dash: [5, 6], minzoom: CLOSE_ZOOM }],
+    over: [{ color: BLUE, width: [2.6, 19], opacity: 0.2, cap: "butt", minzoom: CLOSE_ZOOM }],
+  },
+  service: [{ color: "#2C2480", width: [1.1, 6] }],
+  path: [{ color: "#23858F", width: [0.7, 1.8], dash: [3, 2.5] }],
+  cycleway: [{ color: "#14A583", width: [0.9, 2.4], dash: [5, 2] }],
+  steps: [{ color: "#23858F", width: [2.5, 7], dash: [0.25, 0.35] }],
+  rail: [
+    { color: "#7A52B8", width: [4.5, 13], dash: [0.15, 0.9], minzoom: 14, opacity: 0.7 },
+    { color: "#7A52B8", width: [0.6, 1.2], gap: [1.4, 6] },
+  ],
+  ferry: [{ color: CYAN, width: [1, 2], dash: [4, 4], opacity: 0.5 }],
+  bridge: [{ color: "#02010A", width: [4, 12], opacity: 0.85 }],
+  tunnel: { fill: "#1B1458", edge: "#7468D8" },
+  oneWay: LILAC,
+};
+
+export const ROUTE: MapDesign["route"] = {
+  others: [
+    { color: NIGHT, width: [12, 26] },
+    { color: MINT, width: [7.5, 18] },
+    { color: "#0A5A50", width: [4, 12] },
+  ],
+  travelled: [{ color: "#6C7526", width: [3, 8] }],
+  lastLeg: [{ color: LIME, width: [3, 6], dash: [1, 1] }],
+  chosen: [
+    { color: LIME, width: [32, 72], blur: [14, 30], opacity: 0.5 },
+    { color: NIGHT, width: [11, 30] },
+    { color: LIME, width: [7.5, 24] },
+    { color: WHITE, width: [2.6, 11], blur: [1, 5], opacity: 0.85 },
+  ],
+};
