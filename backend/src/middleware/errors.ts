@@ -1,3 +1,5 @@
+import { maxHeaderSize } from "node:http";
+import type { Duplex } from "node:stream";
 import { ERROR_STATUS, Refusal, type ErrorBody } from "@elseway/shared";
 import type { ErrorRequestHandler, RequestHandler } from "express";
 import type { Logger } from "pino";
@@ -9,7 +11,7 @@ import { describeFault, routePatternOf } from "./logging";
 const STATEMENT_TIMED_OUT = "57014";
 const REPLY_TIMED_OUT = "Query read timeout";
 
-export function errorBody({ code, message }: Refusal): ErrorBody {
+function errorBody({ code, message }: Refusal): ErrorBody {
   return { error: { code, message } };
 }
 
@@ -35,6 +37,24 @@ function refusalFor(error: unknown): Refusal | undefined {
 export const refuseUnknownPath: RequestHandler = () => {
   throw new Refusal("not_found", "There is no such call. See /openapi.json for the list.");
 };
+
+/** Answers what Node's HTTP parser rejects, which never reaches Express, in the API's own format. */
+export function refuseUnreadable(error: Error & { code?: string }, socket: Duplex): void {
+  if (socket.writableEnded) return;
+  if (!socket.writable) return void socket.destroy();
+  const message =
+    error.code === "HPE_HEADER_OVERFLOW"
+      ? `url: The address and headers are over ${maxHeaderSize} bytes`
+      : "The request is not valid HTTP, or took too long to arrive.";
+  const body = JSON.stringify(errorBody(new Refusal("invalid_request", message)));
+  const head = [
+    "HTTP/1.1 400 Bad Request",
+    "Connection: close",
+    "Content-Type: application/json",
+    `Content-Length: ${body.length}`,
+  ];
+  socket.end([...head, "", body].join("\r\n"), () => socket.destroy());
+}
 
 export function answerErrors(log: Logger): ErrorRequestHandler {
   return (error, req, res, _next) => {

@@ -13,3 +13,19 @@ export const RETRY_AFTER_SECONDS = 2;
 
 /** A pan asks for dozens of tiles, and a trip stores up to 2,000 for use offline. */
 export const TILES_PER_CALL = 10;
+
+export interface Capacity {
+  running: number;
+  waiting: number;
+}
+
+export const PLACES_CAPACITY: Capacity = { running: 8, waiting: 400 };
+
+/** Enough for the running searches, the tile makers and a health check, so that none waits. */
+export const POOL_CONNECTIONS = 16;
+
+/** Valhalla and gzip share libuv's threads. One is left free, so finished replies never wait. */
+export function routesCapacity(threadPoolSize: number): Capacity {
+  const running = Math.max(1, threadPoolSize - 1);
+  return { running, waiting: running * 40 };
+}

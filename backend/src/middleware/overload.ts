@@ -2,20 +2,14 @@ import { once } from "node:events";
 import { Refusal } from "@elseway/shared";
 import { Semaphore, withTimeout } from "async-mutex";
 import type { RequestHandler } from "express";
-import { MAX_QUEUE_MS } from "./limits";
-
-export interface Capacity {
-  running: number;
-  waiting: number;
-  maxWaitMs?: number;
-}
+import { MAX_QUEUE_MS, type Capacity } from "./limits";
 
 /** Runs work in turn. It refuses at once if the queue is full, or later if the turn never comes. */
 export type Gate = (work: () => Promise<void>) => Promise<void>;
 
-export function createGate({ running, waiting, maxWaitMs = MAX_QUEUE_MS }: Capacity): Gate {
+export function createGate({ running, waiting }: Capacity): Gate {
   const busy = new Refusal("unavailable", "The server is busy. Try again shortly.");
-  const turns = withTimeout(new Semaphore(running), maxWaitMs, busy);
+  const turns = withTimeout(new Semaphore(running), MAX_QUEUE_MS, busy);
   let admitted = 0;
   return async (work) => {
     if (admitted >= running + waiting) throw busy;

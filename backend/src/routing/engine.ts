@@ -30,9 +30,11 @@ const FAILURES: Partial<Record<number, RouteFailure>> = {
  */
 const everyActor: Actor[] = [];
 
-export function openEngine(graphDir: string): Engine {
+export async function openEngine(graphDir: string): Promise<Engine> {
   const actor = new Actor(engineConfig(graphDir));
   everyActor.push(actor);
+  // An Actor first reads its config on its first call. Let that not be a traveller's.
+  await actor.status({});
   return {
     async route(query) {
       try {

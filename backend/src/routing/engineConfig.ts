@@ -25,7 +25,7 @@ export function engineConfig(graphDir: string): ValhallaConfig {
     logging: { type: "" },
     mjolnir: { tile_dir: graphDir, max_cache_size: CACHE_BYTES_PER_THREAD },
     loki: {
-      actions: ["route", "locate"],
+      actions: ["route", "locate", "status"],
       use_connectivity: true,
       service_defaults: {
         radius: 0,
