@@ -22,8 +22,9 @@ export interface Runtime {
 }
 
 /** Settings that could not be read may have held an opt-out, so reports then stay off. */
-function followAnalyticsSetting({ crashReports }: Services, { settings, device }: Stores): void {
-  crashReports.setEnabled(settings.getState().analyticsOn && !device.getState().storageProblem);
+function followAnalyticsSetting({ crashReports }: Services, { settings }: Stores): void {
+  if (!settings.wasRead()) settings.getState().change({ analyticsOn: false });
+  crashReports.setEnabled(settings.getState().analyticsOn);
   settings.subscribe(({ analyticsOn }, before) => {
     if (analyticsOn !== before.analyticsOn) crashReports.setEnabled(analyticsOn);
   });

@@ -11,6 +11,8 @@ export interface StoreContext extends Pick<Services, "storage" | "clock" | "newI
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Settles when the stored state is in place. Nothing may be set before then. */
   loaded: Promise<void>;
+  /** False if something was stored but could not be read, so the state began from its defaults. */
+  wasRead(): boolean;
 }
 
 interface Definition<Data, Actions> {
@@ -27,6 +29,12 @@ export function createPersistedStore<Data extends object, Actions extends object
   { name, version, schema, initial, actions }: Definition<Data, Actions>,
 ): PersistedStore<Data & Actions> {
   const fields = Object.keys(initial) as (keyof Data)[];
+  let read = true;
+  function onProblem(problem: StorageProblem): void {
+    if (problem === "unreadable") read = false;
+    context.onProblem(problem);
+  }
+
   const store = createStore<Data & Actions>()(
     persist(
       (set, get) => ({
@@ -36,12 +44,15 @@ export function createPersistedStore<Data extends object, Actions extends object
       {
         name: `elseway.${name}`,
         version,
-        storage: createPagedStorage({ ...context, schema, version }),
+        storage: createPagedStorage({ ...context, schema, version, onProblem }),
         partialize: (state) =>
           Object.fromEntries(fields.map((field) => [field, state[field]])) as Data,
         skipHydration: true,
       },
     ),
   );
-  return Object.assign(store, { loaded: Promise.resolve(store.persist.rehydrate()) });
+  return Object.assign(store, {
+    loaded: Promise.resolve(store.persist.rehydrate()),
+    wasRead: () => read,
+  });
 }

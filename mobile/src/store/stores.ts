@@ -28,19 +28,12 @@ export function createStores({ storage, clock, newId }: Omit<StoreContext, "onPr
     onProblem: (storageProblem) => device.setState({ storageProblem }),
   };
 
-  let tripsRead = true;
-  const trips = createTripStore({
-    ...context,
-    onProblem(problem) {
-      if (problem === "unreadable") tripsRead = false;
-      context.onProblem(problem);
-    },
-  });
+  const trips = createTripStore(context);
   const persisted = {
     trips,
     entitlement: createEntitlementStore(context),
     places: createPlaceStore(context, () =>
-      tripsRead ? trips.getState().trips.map((trip) => trip.destPlaceId) : null,
+      trips.wasRead() ? trips.getState().trips.map((trip) => trip.destPlaceId) : null,
     ),
     region: createRegionStore(context),
     settings: createSettingsStore(context),

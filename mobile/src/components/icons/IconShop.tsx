@@ -35,7 +35,7 @@ export function IconShop(): ReactNode {
     },
   });
   const failure = appIcons.supported
-    ? "The icon couldn't be changed. Try again."
+    ? "The icon couldn't be changed. Close and reopen Elseway, then try again."
     : "This device can't change its home-screen icon.";
 
   function unlock(icon: AppIcon): void {
