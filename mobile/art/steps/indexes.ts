@@ -28,11 +28,14 @@ function worldListing(id: string): Listing {
   return { ...Object.fromEntries(files), sounds };
 }
 
+/** A face's own file for a range, or else the fallback's. */
+export function glyphFile(family: string, range: string): string {
+  const isOwn = stems(`glyphs/${family}`, ".pbf").includes(range);
+  return `${isOwn ? family : FALLBACK_FONT}/${range}.pbf`;
+}
+
 function glyphListing(family: string): Listing {
-  const own = stems(`glyphs/${family}`, ".pbf");
-  return listingOf(GLYPH_RANGES, (range) =>
-    bundled(`${own.includes(range) ? family : FALLBACK_FONT}/${range}.pbf`),
-  );
+  return listingOf(GLYPH_RANGES, (range) => bundled(glyphFile(family, range)));
 }
 
 async function indexOnce(): Promise<boolean> {
