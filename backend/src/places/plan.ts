@@ -1,0 +1,93 @@
+/** Turns a reading into full-text queries. Terms hold only letters, digits and "/", so none needs quoting. */
+import { WORLD_WIDTH, type XY } from "../db/mercator";
+import type { QueryWord, Reading } from "./readings";
+import { cellTerm, FIELDS, LANDMARK_TERM, nameLengthTerm, type Field } from "./terms";
+import type { Vocabulary } from "./vocabulary";
+
+export interface Plan {
+  reading: Reading;
+  /** What a place must match. */
+  filter: string;
+  /** The parts of `filter` that are rare enough to be worth looking up in the index. */
+  lookup: string;
+  /** Matches a place whose name is the typed words and no more. */
+  wholeName: string | undefined;
+  /** Matches a place of a kind that was asked for. */
+  kind: string | undefined;
+  /** Too many places may match to weigh them all. */
+  isCommon: boolean;
+}
+
+/** Terms of which a place needs one, and at most how many places have one. */
+interface Choice {
+  query: string;
+  places: number;
+}
+
+const MAX_PLACES_WEIGHED = 800;
+/** A guess at the share of matches that each further word leaves. */
+const SHARE_LEFT_BY_WORD = 0.3;
+/** Checking a row costs about as much as reading this many index entries. */
+const INDEX_ENTRIES_PER_ROW = 25;
+/** How much of a word must be typed before it counts as the start of one in each field. */
+export const MIN_PREFIX: Record<Field, number> = { name: 1, address: 1, kind: 3, number: Infinity };
+
+function choiceOf(words: QueryWord[], fields: Field[], vocabulary: Vocabulary): Choice {
+  const terms = new Map<string, number>();
+  for (const { typed, meanings, isUnfinished } of words) {
+    for (const field of fields) {
+      const mark = FIELDS[field];
+      const asPrefix = isUnfinished && typed.length >= MIN_PREFIX[field];
+      if (asPrefix) terms.set(`${mark}${typed}:*`, vocabulary.placesWithPrefix(mark + typed));
+      for (const word of meanings.keys()) {
+        if (asPrefix && word.startsWith(typed)) continue;
+        terms.set(mark + word, vocabulary.placesWith(mark + word));
+      }
+    }
+  }
+  const present = [...terms].filter(([, places]) => places > 0);
+  return {
+    query: `(${present.map(([term]) => term).join("|")})`,
+    places: present.reduce((sum, [, places]) => sum + places, 0),
+  };
+}
+
+function allOf(choices: Choice[]): string {
+  return choices.map(({ query }) => query).join("&");
+}
+
+/** Undefined if the vocabulary already shows that nothing can match. */
+export function planFor(reading: Reading, vocabulary: Vocabulary): Plan | undefined {
+  const needed = reading.words.filter((word) => !word.isOptional);
+  const subjectFields: Field[] = reading.wantsStreet ? ["name"] : ["name", "kind", "number"];
+  const each = needed.map((word) => choiceOf([word], [...subjectFields, "address"], vocabulary));
+  // Some word must say what the place is, or a town's name would find everything in the town.
+  const subject = choiceOf(needed, subjectFields, vocabulary);
+  const choices = needed.length > 1 ? [...each, subject] : [subject];
+  const fewest = Math.min(...choices.map(({ places }) => places));
+  if (fewest === 0) return undefined;
+
+  const inName = needed.map((word) => choiceOf([word], ["name"], vocabulary));
+  const kind = choiceOf(needed, ["kind"], vocabulary);
+  const length = nameLengthTerm(needed.map(({ typed }) => typed));
+  return {
+    reading,
+    filter: allOf(choices),
+    lookup: allOf(choices.filter(({ places }) => places <= fewest * INDEX_ENTRIES_PER_ROW)),
+    wholeName: inName.every(({ places }) => places > 0) ? `${allOf(inName)}&${length}` : undefined,
+    kind: kind.places > 0 ? kind.query : undefined,
+    isCommon: fewest * SHARE_LEFT_BY_WORD ** (needed.length - 1) > MAX_PLACES_WEIGHED,
+  };
+}
+
+export function cellWidth(zoom: number): number {
+  return WORLD_WIDTH / 2 ** zoom;
+}
+
+/** Narrows a common lookup to whole names, landmarks and the nine cells round a point. */
+export function lookupAround({ lookup, wholeName }: Plan, [x, y]: XY, zoom: number): string {
+  const offsets = [-cellWidth(zoom), 0, cellWidth(zoom)];
+  const cells = offsets.flatMap((dx) => offsets.map((dy) => cellTerm([x + dx, y + dy], zoom)));
+  const ways = [wholeName, LANDMARK_TERM, ...cells.map((cell) => `${cell}:*`)];
+  return `${lookup}&(${ways.filter(Boolean).join("|")})`;
+}

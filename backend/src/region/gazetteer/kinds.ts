@@ -1,0 +1,60 @@
+import type { Category } from "@elseway/shared";
+import type { Tags } from "../osm/extract";
+import {
+  CATEGORY_KEYWORDS,
+  HOUSES_OF_WORSHIP,
+  KINDS_BY_CATEGORY,
+  NOT_DESTINATIONS,
+  RANK_BY_KEY,
+} from "./kindTable";
+
+export interface Kind {
+  kind: string;
+  category: Category;
+  rank: number;
+  /** What people type to find any such place. */
+  keywords: string[];
+  /** Only a named building or plot, which may be the outline of a place mapped inside it. */
+  isOutline?: boolean;
+}
+
+const LISTED = Object.entries(KINDS_BY_CATEGORY).flatMap(([name, rows]) =>
+  rows.map(([tag, kind, rank, alsoCalled]) => {
+    const category = name as Category;
+    const [key, values] = tag.split("=");
+    const keywords = [kind, ...(alsoCalled?.split(", ") ?? []), ...CATEGORY_KEYWORDS[category]];
+    return { key, values: values.split("|"), kind: { kind, category, rank, keywords } };
+  }),
+);
+
+function inWords(value: string): string {
+  return value[0].toUpperCase() + value.slice(1).replaceAll("_", " ");
+}
+
+function unlistedKindOf(tags: Tags): Kind | undefined {
+  const found = Object.entries(RANK_BY_KEY).find(([key]) => tags[key]);
+  if (!found) return undefined;
+  const [key, rank] = found;
+  const value = /^[a-z_]{2,40}/i.exec(tags[key]!)?.[0] ?? "yes";
+  if (NOT_DESTINATIONS.has(value)) return undefined;
+  const isOutline = key === "building" || key === "landuse";
+  const noun = /^(residential|commercial|retail|industrial)$/.test(value) ? `${value}_area` : value;
+  const kind = inWords(value === "yes" || key === "building" ? key : noun);
+  return { kind, category: "other", rank, keywords: isOutline ? [] : [kind], isOutline };
+}
+
+/** What a place is, or undefined if it is not somewhere to go. */
+export function kindOf(mapped: Tags): Kind | undefined {
+  const cuisines = mapped.cuisine?.split(/[;,]/, 8) ?? [];
+  const isCoffeeCounter = mapped.amenity === "fast_food" && cuisines.includes("coffee_shop");
+  const tags: Tags = isCoffeeCounter ? { ...mapped, amenity: "cafe" } : mapped;
+
+  const fitting = LISTED.filter(({ key, values }) => values.includes(tags[key]!));
+  if (fitting.length === 0) return unlistedKindOf(tags);
+  // A filling station with a shop is still a filling station.
+  const main = fitting.find(({ values }) => values.includes("fuel")) ?? fitting[0];
+  const worship = main.values.includes("place_of_worship") && HOUSES_OF_WORSHIP.get(tags.religion);
+  const kind = worship || main.kind.kind;
+  const keywords = [kind, ...fitting.flatMap((row) => row.kind.keywords), ...cuisines];
+  return { ...main.kind, kind, keywords };
+}
