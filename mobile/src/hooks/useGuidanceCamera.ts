@@ -16,8 +16,8 @@ interface GuidanceCamera {
   camera: MapCamera | null;
 }
 
-export function useGuidanceCamera(): GuidanceCamera {
-  const [mode, setMode] = useState<CameraMode>("follow");
+/** The trip's camera in a given mode, on the phone or in the car. Null while following. */
+export function useCameraFor(mode: CameraMode): MapCamera | null {
   const trip = useSelect("guidance", (state) => state.trip);
   const fromMeters = useSelect("guidance", ({ trip, progress }) => {
     if (mode !== "overview" || !trip || !progress) return 0;
@@ -25,12 +25,16 @@ export function useGuidanceCamera(): GuidanceCamera {
     return Math.floor(progress.alongMeters / stride) * stride;
   });
 
-  const camera = useMemo((): MapCamera | null => {
+  return useMemo((): MapCamera | null => {
     if (mode === "free") return { kind: "free" };
     if (mode === "follow" || !trip) return null;
     const line = lineOf(trip.route);
     const ahead = sliceLine(line, fromMeters, line.lengthMeters);
     return { kind: "bounds", bounds: boundsOf([...ahead, toLngLat(trip.destination)]) };
   }, [mode, trip, fromMeters]);
-  return { mode, setMode, camera };
+}
+
+export function useGuidanceCamera(): GuidanceCamera {
+  const [mode, setMode] = useState<CameraMode>("follow");
+  return { mode, setMode, camera: useCameraFor(mode) };
 }

@@ -22,6 +22,17 @@ export function mileageFor(mode: TravelMode, drivenMeters: number): number {
   return Math.min(MAX_TRIP_MILEAGE, Math.floor(drivenMeters / 1000) * MILEAGE_PER_KM[mode]);
 }
 
+/** What tapping End now would earn, in words. */
+export function endAdvice(
+  { mode, plannedMeters }: Pick<Trip, "mode" | "plannedMeters">,
+  drivenMeters: number,
+): string {
+  const earned = countsAsFinished(drivenMeters, plannedMeters) ? mileageFor(mode, drivenMeters) : 0;
+  return earned > 0
+    ? `You've come far enough to earn ${earned} mileage.`
+    : "Ending here earns no mileage.";
+}
+
 /** The final record of an active trip, with its state and its mileage. */
 export function closeTrip(trip: Trip, outcome: TripOutcome): Trip {
   const drivenMeters = Math.round(outcome.drivenMeters);

@@ -1,4 +1,5 @@
-import { decodeLine, metersBetween, toLatLng, type RouteOption } from "@elseway/shared";
+import { decodeLine, metersBetween, toLatLng, type RouteOption, type Units } from "@elseway/shared";
+import { formatDistance } from "./units";
 
 export const ROUTE_REFRESH_MS = 60_000;
 
@@ -30,6 +31,11 @@ export function keepChoice(
     .map((route) => ({ route, share: overlap(route, points) }))
     .sort((a, b) => b.share - a.share);
   return best.share >= SAME_ROUTE_OVERLAP ? best.route : fastest;
+}
+
+/** What tells one route from another: "4.2 km via High Street". */
+export function routeWay({ meters, mainRoad }: RouteOption, units: Units): string {
+  return formatDistance(meters, units) + (mainRoad && ` via ${mainRoad}`);
 }
 
 /** Says so when a route uses what the user asked to avoid, because there was no other way. */

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useBackButton } from "@/hooks/useBackButton";
 import { useRuntime, useSelect } from "@/hooks/useRuntime";
-import { countsAsFinished, mileageFor } from "@/lib/mileage";
+import { endAdvice } from "@/lib/mileage";
 import { ActionButton } from "../ActionButton";
 import { layout } from "../layout";
 import { Question } from "../Question";
@@ -11,10 +11,8 @@ import { Question } from "../Question";
 export function EndButton(): ReactNode {
   const { guidance } = useRuntime();
   const [asking, setAsking] = useState(false);
-  const earned = useSelect("guidance", ({ trip, progress }) =>
-    trip && progress && countsAsFinished(progress.drivenMeters, trip.plannedMeters)
-      ? mileageFor(trip.mode, progress.drivenMeters)
-      : 0,
+  const advice = useSelect("guidance", ({ trip, progress }) =>
+    trip && progress ? endAdvice(trip, progress.drivenMeters) : "",
   );
   useBackButton(useIsFocused() && !asking, () => setAsking(true));
 
@@ -32,11 +30,7 @@ export function EndButton(): ReactNode {
           destructive
           icon="flag"
           title="End this trip?"
-          text={
-            earned > 0
-              ? `You've come far enough to earn ${earned} mileage.`
-              : "Ending here earns no mileage."
-          }
+          text={advice}
           confirm={{ label: "End trip", onPress: guidance.end }}
           cancel={{ label: "Keep going", onPress: () => setAsking(false) }}
         />

@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useMinute } from "@/hooks/useMinute";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUnits } from "@/hooks/useUnits";
-import { durationOf, formatDistance, formatDuration, wholeMinutes } from "@/lib/units";
+import { routeWay } from "@/lib/routeChoice";
+import { durationOf, formatDuration, wholeMinutes } from "@/lib/units";
 import { ChoiceCard } from "../ChoiceCard";
 import { Figure } from "../Figure";
 import { Icon } from "../Icon";
@@ -27,9 +28,7 @@ export function RouteCard({ route, ...choice }: RouteCardProps): ReactNode {
   const arrival = useRuntime().clockText.formatTime(
     useMinute() + wholeMinutes(route.seconds) * 60_000,
   );
-  const way = [formatDistance(route.meters, useUnits()), route.mainRoad && `via ${route.mainRoad}`]
-    .join(" ")
-    .trim();
+  const way = routeWay(route, useUnits());
   const marks = MARKS.filter(({ field }) => route[field]);
   const spoken = [
     formatDuration(route.seconds),

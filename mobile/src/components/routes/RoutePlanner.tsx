@@ -1,19 +1,12 @@
-import {
-  boundsOf,
-  decodeLine,
-  toLngLat,
-  TRAVEL_MODES,
-  type Place,
-  type TravelMode,
-} from "@elseway/shared";
-import { useMemo, useState, type ReactNode } from "react";
+import { TRAVEL_MODES, type Place, type TravelMode } from "@elseway/shared";
+import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { MODE_LABELS } from "@/data/wording";
 import { usePlaceCamera } from "@/hooks/usePlaces";
+import { usePreviewScene } from "@/hooks/usePreviewScene";
 import { useRoutePreview, type RoutePreview } from "@/hooks/useRoutePreview";
 import { useSelect } from "@/hooks/useRuntime";
 import { FAILURE_TEXT, failureOf } from "@/lib/apiError";
-import { formatDuration } from "@/lib/units";
 import type { MapCamera } from "@/services/map/types";
 import { Banner } from "../Banner";
 import { layout } from "../layout";
@@ -70,23 +63,10 @@ export function RoutePlanner({ destination }: { destination: Place }): ReactNode
   /** Once the user has moved the map, a refresh of that mode's routes leaves it alone. */
   const [movedIn, setMovedIn] = useState<TravelMode | null>(null);
   const preview = useRoutePreview(destination, mode);
-  const { routes: options, chosen } = preview;
+  const { chosen } = preview;
 
   const atDestination = usePlaceCamera(destination);
-  const fitted = useMemo((): MapCamera => {
-    if (!options) return atDestination;
-    const points = options.flatMap(({ geometry }) => decodeLine(geometry));
-    return { kind: "bounds", bounds: boundsOf([...points, toLngLat(destination)]) };
-  }, [options, destination, atDestination]);
-  const routes = useMemo(
-    () =>
-      options?.map((option) => ({
-        option,
-        chosen: option === chosen,
-        label: formatDuration(option.seconds),
-      })),
-    [options, chosen],
-  );
+  const { camera: fitted = atDestination, routes } = usePreviewScene({ ...preview, destination });
 
   return (
     <MapScreen

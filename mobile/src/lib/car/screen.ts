@@ -1,4 +1,4 @@
-import type { LatLng, Place, RouteOption, Units } from "@elseway/shared";
+import type { Place, RouteOption, Units } from "@elseway/shared";
 import type { IconName } from "@/worlds/types";
 import type { GuidanceNotice, GuidanceProgress } from "../guidance/view";
 
@@ -39,7 +39,6 @@ export interface CarSection {
 
 export interface CarPreview {
   kind: "preview";
-  origin: LatLng;
   destination: Place;
   routes: RouteOption[];
   chosen: RouteOption;
