@@ -1,0 +1,47 @@
+import { movePoint } from "@elseway/shared";
+import { randomLcg, randomNormal } from "d3-random";
+import type { Fix } from "@/lib/fix";
+import { roundTo } from "@/lib/units";
+import type { SimulatorControls } from "./controls";
+import { isInTunnel, type Traveller } from "./traveller";
+
+const WEAK_SIGNAL = { noiseMeters: 20, accuracyMeters: 65 };
+const BEST_ACCURACY_METERS = 5;
+/** A fix's stated accuracy is the radius that holds two thirds of its errors. */
+const ACCURACY_PER_DEVIATION = 1.5;
+const APPROXIMATE = { gridDegrees: 0.01, accuracyMeters: 2000 };
+
+/** What a phone would report of the traveller, or null if it would report nothing. */
+export type Receiver = (
+  traveller: Traveller,
+  timeMs: number,
+  controls: SimulatorControls,
+) => Fix | null;
+
+export function createReceiver(seed: number): Receiver {
+  const deviate = randomNormal.source(randomLcg(seed))();
+
+  return (traveller, timeMs, { access, weakSignal, tunnelsBlockSignal, noiseMeters }) => {
+    const { point, speedMps, heading } = traveller;
+    const isAllowed = access.permission === "while-in-use" || access.permission === "always";
+    if (!isAllowed || !access.switchedOn) return null;
+    if (tunnelsBlockSignal && isInTunnel(traveller)) return null;
+
+    if (!access.precise) {
+      const { gridDegrees, accuracyMeters } = APPROXIMATE;
+      const [lat, lng] = [roundTo(point.lat, gridDegrees), roundTo(point.lng, gridDegrees)];
+      return { lat, lng, timeMs, accuracyMeters, speedMps: null, heading: null };
+    }
+
+    const accuracyMeters = Math.max(BEST_ACCURACY_METERS, noiseMeters * ACCURACY_PER_DEVIATION);
+    const signal = weakSignal ? WEAK_SIGNAL : { noiseMeters, accuracyMeters };
+    const north = movePoint(point, deviate() * signal.noiseMeters, 0);
+    return {
+      ...movePoint(north, deviate() * signal.noiseMeters, 90),
+      timeMs,
+      accuracyMeters: signal.accuracyMeters,
+      speedMps,
+      heading: speedMps > 0 ? heading : null,
+    };
+  };
+}
