@@ -50,7 +50,7 @@ function observe(before: EngineState, fix: Fix, { online }: Conditions): Transit
   const { course, trusted } = before;
   const motion = readMotion(before.motion, fix, course.rules);
   const track = locate(before, motion, !online || before.reroute.failure !== null);
-  const odometer = count(before.odometer, track, motion);
+  const odometer = count(before.odometer, before.track, track, motion);
 
   if (hasSetOut(course, odometer.meters) && isArriving(course, track, before.motion, motion)) {
     const final = afterArrival(odometer, course.line.lengthMeters);
@@ -123,7 +123,7 @@ export function advance(
 
 /** Swaps in the route that the request in flight brought, and finds the user on it at once. */
 export function takeRoute(before: EngineState, course: Course): Transition {
-  const { motion, reroute, odometer } = before;
+  const { motion, reroute } = before;
   if (!motion || !reroute.pendingFrom || before.arrived) return { state: before, events: [] };
 
   const askedAtMs = reroute.askedAtMs ?? motion.timeMs;
@@ -135,7 +135,8 @@ export function takeRoute(before: EngineState, course: Course): Transition {
     voice: { spent: [], spokeAtMs: askedAtMs },
   };
   const track = locate(swapped, motion, false);
-  return respond({ ...swapped, track, odometer: count(odometer, track, motion) }, { online: true });
+  const odometer = count(before.odometer, swapped.track, track, motion);
+  return respond({ ...swapped, track, odometer }, { online: true });
 }
 
 export function failRequest(state: EngineState, failure: ApiFailure): Transition {

@@ -30,7 +30,8 @@ export function metersSinceMark({ mark }: Odometer, fix: Mark): number {
   return meters > LEAST_MOVE_METERS && meters > noiseMeters ? meters : 0;
 }
 
-export function count(odometer: Odometer, { status, fit, position }: Track, fix: Mark): Odometer {
+export function count(odometer: Odometer, before: Track, after: Track, fix: Mark): Odometer {
+  const { status, fit, position } = after;
   const here = { lat: fix.lat, lng: fix.lng, accuracyMeters: fix.accuracyMeters };
   const unmoved = odometer.mark ? odometer : { ...odometer, mark: here };
   if (status === "on" && fit === "none") return unmoved;
@@ -43,9 +44,18 @@ export function count(odometer: Odometer, { status, fit, position }: Track, fix:
   }
 
   const movedMeters = metersSinceMark(odometer, fix);
-  const meters = odometer.meters + movedMeters;
-  if (status === "on") return { meters, countedMeters: position.alongMeters, mark: here };
-  return { meters, countedMeters: null, mark: movedMeters > 0 ? here : unmoved.mark };
+  if (status !== "on") {
+    const mark = movedMeters > 0 ? here : unmoved.mark;
+    return { meters: odometer.meters + movedMeters, countedMeters: null, mark };
+  }
+
+  // Back on the route, a move too small to trust by itself counts as far as the route bears it out.
+  const borneOutMeters = Math.min(
+    metersBetween(odometer.mark ?? here, here),
+    position.alongMeters - before.position.alongMeters,
+  );
+  const meters = odometer.meters + Math.max(movedMeters, borneOutMeters);
+  return { meters, countedMeters: position.alongMeters, mark: here };
 }
 
 /** Forgets where the user was, so that the way from there earns nothing. */

@@ -23,7 +23,7 @@ export interface Track {
   /** What the latest fix did. `doubtful` placed the user, but faces another way than the route. */
   fit: "sure" | "doubtful" | "rejoined" | "none";
   position: Position;
-  /** The furthest point that three good fixes in a row have reached. */
+  /** The furthest point that three good fixes in a row have reached, allowing for their error. */
   furthestMeters: number;
   /** Where the latest good fixes put the user. Empty until the route has been reached. */
   recentMeters: number[];
@@ -72,12 +72,15 @@ function lookNearby(track: Track, motion: Motion, course: Course, reachMeters: n
   if (!isGood(motion)) return next;
 
   if (pass) {
-    next.recentMeters = [...track.recentMeters, next.position.alongMeters].slice(-AGREEING_FIXES);
+    const reachedMeters = pass.alongMeters - motion.accuracyMeters;
+    next.recentMeters = [...track.recentMeters, reachedMeters].slice(-AGREEING_FIXES);
     if (next.recentMeters.length === AGREEING_FIXES) {
       next.furthestMeters = Math.max(furthestMeters, Math.min(...next.recentMeters));
     }
   }
+  // A receiver that settles backwards onto the line is not a user going the wrong way.
   const isNearRest =
+    next.fit === "sure" ||
     passes.some(({ alongMeters }) => alongMeters >= furthestMeters) ||
     metersBetween(motion, pointAt(course.line, furthestMeters)) <= toleranceMeters;
   next.strikes = isNearRest ? 0 : track.strikes + 1;
