@@ -10,7 +10,7 @@ import { clamp } from "../guidance/line";
 import { chosenRoute, type MapContent } from "./content";
 import { mix } from "./pose";
 import { ROUTE_BANDS, type RoutePart } from "./routeBands";
-import { LAYERS, PUCK_SCALES, SOURCES } from "./styleContract";
+import { LAYERS, SOURCES } from "./styleContract";
 
 /** One picture's place in a sprite sheet, in the sheet's pixels. */
 export interface SpriteBox {
@@ -90,9 +90,7 @@ export function layerSettings(style: StyleSpecification, content: MapContent): L
   };
 }
 
+/** The puck is full size at street level, and smaller from higher up. */
 export function puckScale(zoom: number): number {
-  return PUCK_SCALES.slice(1).reduce((scale, [toZoom, toScale], index) => {
-    const [fromZoom] = PUCK_SCALES[index];
-    return mix(scale, toScale, clamp((zoom - fromZoom) / (toZoom - fromZoom), 0, 1));
-  }, PUCK_SCALES[0][1]);
+  return mix(0.7, 1, clamp((zoom - 14.5) / 2, 0, 1));
 }

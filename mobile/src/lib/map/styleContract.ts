@@ -31,10 +31,3 @@ export const LAYERS = {
   places: "places",
   pins: "pins",
 } as const;
-
-/** The puck's size by zoom: whole at street level, and smaller from higher up. */
-export const PUCK_SCALES: [zoom: number, scale: number][] = [
-  [10, 0.56],
-  [14.5, 0.72],
-  [16, 1],
-];
