@@ -14,7 +14,7 @@ const SIDE = TILE_POINTS / CELL_POINTS + 2 * MARGIN_CELLS;
 
 /** A cell this near to water is water, or canals would break into puddles. */
 const FLOOD_POINTS = 0.5 * CELL_POINTS;
-const BEACH_POINTS = FLOOD_POINTS + 0.8 * CELL_POINTS;
+const BEACH_POINTS = FLOOD_POINTS + CELL_POINTS;
 const VERGE_POINTS = 0.4 * CELL_POINTS;
 
 /** Each depth starts at a true distance from the shore, and never less than a few cells out. */

@@ -1,5 +1,5 @@
 import type { LayerFeature } from "../mvt";
-import { TILE_POINTS } from "../tileGrid";
+import { type Point, TILE_POINTS } from "../tileGrid";
 import { diceAt } from "./chance";
 import { fillPolygon, PIXEL_COUNT, PIXEL_POINTS, pixelAt, visitSquare } from "./raster";
 import { squareAround } from "./shapes";
@@ -57,6 +57,15 @@ function ownerOf(terrain: Terrain, left: number, top: number): number | undefine
   return owner - 1;
 }
 
+/** A cube may hide part of the street behind it, but never a junction. */
+function maxStepsAt(terrain: Terrain, { x, y }: Point): number {
+  const pixel = pixelAt(x, y);
+  return Math.min(
+    Math.floor((terrain.toJunction[pixel] - CUBE_POINTS / 2) / HIDDEN_POINTS_PER_STEP),
+    Math.ceil(terrain.toStreet[pixel] / (1.25 * HIDDEN_POINTS_PER_STEP)),
+  );
+}
+
 function treeCubes({ fields: { variant }, parts: [[foot]] }: LayerFeature<"scenery">): Cube[] {
   // Worlds choose colours by the variant's remainder, so the shape goes by its quotient.
   const boxes = TREE_SHAPES[Math.floor(variant / 8) % TREE_SHAPES.length];
@@ -82,11 +91,7 @@ export function stackCubes(
       const middle = { x: (column + 0.5) * CUBE_POINTS, y: (row + 0.5) * CUBE_POINTS };
       const ownSteps = Math.max(1, Math.min(MAX_STEPS, Math.floor(height / STEP_METERS)));
       const extraSteps = diceAt(terrain.tile, column, row)() < RAISED_SHARE ? 1 : 0;
-      const toJunction = terrain.toJunction[pixelAt(middle.x, middle.y)] - CUBE_POINTS / 2;
-      const steps = Math.min(
-        ownSteps + extraSteps,
-        Math.floor(toJunction / HIDDEN_POINTS_PER_STEP),
-      );
+      const steps = Math.min(ownSteps + extraSteps, maxStepsAt(terrain, middle));
       if (steps < 1) continue;
 
       const top = steps * STEP_METERS;

@@ -66,8 +66,7 @@ export function placeHouses(
     if (isTaken[pixelAt(middle.x, middle.y)]) return undefined;
     for (const nudge of nudges) {
       const foot = { x: Math.round(middle.x) + nudge.x, y: Math.round(middle.y) + nudge.y };
-      const pixel = pixelAt(foot.x, foot.y);
-      const isFree = !isTaken[pixel] && canStandAt(terrain, pixel);
+      const isFree = !isTaken[pixelAt(foot.x, foot.y)] && canStandAt(terrain, foot);
       if (isFree && isInTile(foot, betweenHouses / 2)) return foot;
     }
     return undefined;

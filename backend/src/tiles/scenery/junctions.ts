@@ -14,6 +14,7 @@ export function visitJunctions(
   const firstDirection = new Float32Array(PIXEL_COUNT).fill(NaN);
   const minTurnSine = Math.sin(MIN_TURN_RADIANS);
   for (const { fields, parts } of streets) {
+    if (fields.class === "rail") continue;
     for (const line of parts) {
       for (let i = 1; i < line.length; i++) {
         const direction = Math.atan2(line[i].y - line[i - 1].y, line[i].x - line[i - 1].x);

@@ -10,16 +10,19 @@ const SQUARE_POINTS = 256;
 const SQUARES_PER_SIDE = TILE_POINTS / SQUARE_POINTS;
 const SEARCH_STEP_POINTS = 8;
 
-/** The open water round an ornament. It keeps as far inside its square, clear of the next one. */
-export const ORNAMENT_ROOM_POINTS = 40;
-const FROM_LABEL_POINTS = 72;
+/** An ornament keeps this far inside its square, clear of the next tile's. */
+const INSET_POINTS = 32;
+/** The open water round an ornament. */
+export const ORNAMENT_ROOM_POINTS = 36;
+/** From a name or another ornament. */
+const APART_POINTS = 88;
 
 /** People look at the land, so an ornament lies just off it, and only sometimes far out. */
-const BEST_OFFSHORE_POINTS = 48;
-const OPEN_SEA_POINTS = 140;
+const BEST_OFFSHORE_POINTS = 44;
+const OPEN_SEA_POINTS = ORNAMENT_ROOM_POINTS + 2 * INSET_POINTS;
 const OPEN_SEA_SHARE = 0.45;
 
-function hasRoom(terrain: Terrain, spot: Point, labels: readonly Point[]): boolean {
+function hasRoom(terrain: Terrain, spot: Point, taken: readonly Point[]): boolean {
   const pixel = pixelAt(spot.x, spot.y);
   return (
     terrain.toLand[pixel] >= ORNAMENT_ROOM_POINTS &&
@@ -28,7 +31,7 @@ function hasRoom(terrain: Terrain, spot: Point, labels: readonly Point[]): boole
     squareAround(spot, 1.5 * ORNAMENT_ROOM_POINTS).every(
       ({ x, y }) => terrain.isMapped[pixelAt(x, y)],
     ) &&
-    labels.every((label) => distance(label, spot) >= FROM_LABEL_POINTS)
+    taken.every((other) => distance(other, spot) >= APART_POINTS)
   );
 }
 
@@ -36,14 +39,14 @@ function bestSpot(
   terrain: Terrain,
   column: number,
   row: number,
-  labels: readonly Point[],
+  taken: readonly Point[],
 ): Point | undefined {
   const roll = diceAt(terrain.tile, column, row);
   const farthest = roll() < OPEN_SEA_SHARE ? Infinity : OPEN_SEA_POINTS;
-  const last = SQUARE_POINTS - ORNAMENT_ROOM_POINTS;
+  const last = SQUARE_POINTS - INSET_POINTS;
   let best: { spot: Point; cost: number } | undefined;
-  for (let down = ORNAMENT_ROOM_POINTS; down <= last; down += SEARCH_STEP_POINTS) {
-    for (let across = ORNAMENT_ROOM_POINTS; across <= last; across += SEARCH_STEP_POINTS) {
+  for (let down = INSET_POINTS; down <= last; down += SEARCH_STEP_POINTS) {
+    for (let across = INSET_POINTS; across <= last; across += SEARCH_STEP_POINTS) {
       const spot = { x: column * SQUARE_POINTS + across, y: row * SQUARE_POINTS + down };
       const offshore = terrain.toLand[pixelAt(spot.x, spot.y)];
       const offBest = Math.abs(Math.min(offshore, OPEN_SEA_POINTS) - BEST_OFFSHORE_POINTS);
@@ -51,7 +54,7 @@ function bestSpot(
       const offMiddle = Math.abs(across - SQUARE_POINTS / 2) + Math.abs(down - SQUARE_POINTS / 2);
       const cost = offBest + offMiddle / 16 + 12 * roll();
       if (offshore > farthest || (best && cost >= best.cost)) continue;
-      if (hasRoom(terrain, spot, labels)) best = { spot, cost };
+      if (hasRoom(terrain, spot, taken)) best = { spot, cost };
     }
   }
   return best?.spot;
@@ -62,11 +65,13 @@ export function placeOrnaments(
   labels: readonly Point[],
 ): LayerFeature<"ornament">[] {
   const { tile } = terrain;
+  const taken = [...labels];
   const ornaments: LayerFeature<"ornament">[] = [];
   for (let row = 0; row < SQUARES_PER_SIDE; row++) {
     for (let column = 0; column < SQUARES_PER_SIDE; column++) {
-      const spot = bestSpot(terrain, column, row, labels);
+      const spot = bestSpot(terrain, column, row, taken);
       if (!spot) continue;
+      taken.push(spot);
       // Steps of 1 and 11 give neighbours different pictures, however many a world has up to 8.
       const place = tile.x * SQUARES_PER_SIDE + column + 11 * (tile.y * SQUARES_PER_SIDE + row);
       ornaments.push({ fields: { variant: place % VARIANTS }, parts: [[spot]] });

@@ -12,6 +12,10 @@ export interface Spacing {
   /** From the middle of a junction to a foot. */
   fromJunction: number;
   fromWater: number;
+  /** From the middle of a path or stream. Further out, woods close over them. */
+  fromTrail: number;
+  /** With north up, how far above its foot a sprite's body is. That keeps off streets too. */
+  rise: number;
   betweenHouses: number;
   /** Trees along a tile's side. Rows are staggered in pairs, so that count is even. */
   treesPerSide: { scatter: number; rows: number };
@@ -22,6 +26,8 @@ const OVERVIEW: Spacing = {
   fromStreet: 3,
   fromJunction: 6,
   fromWater: 4,
+  fromTrail: 0,
+  rise: 4,
   betweenHouses: 26,
   treesPerSide: { scatter: 48, rows: 36 },
 };
@@ -29,10 +35,12 @@ const OVERVIEW: Spacing = {
 const BY_ZOOM: Partial<Record<number, Spacing>> = {
   14: {
     streetHalfWidth: 2.5,
-    fromStreet: 5,
+    fromStreet: 4,
     fromJunction: 12,
     fromWater: 4,
-    betweenHouses: 15,
+    fromTrail: 0,
+    rise: 6,
+    betweenHouses: 17,
     treesPerSide: { scatter: 56, rows: 40 },
   },
   15: {
@@ -40,7 +48,9 @@ const BY_ZOOM: Partial<Record<number, Spacing>> = {
     fromStreet: 6,
     fromJunction: 18,
     fromWater: 4,
-    betweenHouses: 21,
+    fromTrail: 2,
+    rise: 8,
+    betweenHouses: 22,
     treesPerSide: { scatter: 44, rows: 32 },
   },
   // Guidance tilts the map and turns it any way, so a sprite hides the ground on every side of it.
@@ -49,6 +59,8 @@ const BY_ZOOM: Partial<Record<number, Spacing>> = {
     fromStreet: 12,
     fromJunction: 36,
     fromWater: 6,
+    fromTrail: 3,
+    rise: 0,
     betweenHouses: 28,
     treesPerSide: { scatter: 32, rows: 24 },
   },
@@ -58,10 +70,11 @@ export function spacingAt(zoom: number): Spacing {
   return BY_ZOOM[zoom] ?? OVERVIEW;
 }
 
-/** The streets, by their width relative to a minor one. Other classes are drawn as thin trails. */
+/** Streets and railways, by width relative to a minor street. Other classes are thin trails. */
 export const STREET_WIDTHS: Partial<Record<RoadClass, number>> = {
   motorway: 1.7,
   major: 1.5,
   minor: 1,
   pedestrian: 0.6,
+  rail: 0.2,
 };

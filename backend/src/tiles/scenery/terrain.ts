@@ -1,8 +1,15 @@
 import type { CoverKind } from "@elseway/shared";
 import type { LayerFeature } from "../mvt";
-import type { TileAddress } from "../tileGrid";
+import type { Point, TileAddress } from "../tileGrid";
 import { visitJunctions } from "./junctions";
-import { distanceField, distanceToPixels, fillPolygon, PIXEL_COUNT, visitLines } from "./raster";
+import {
+  distanceField,
+  distanceToPixels,
+  fillPolygon,
+  PIXEL_COUNT,
+  pixelAt,
+  visitLines,
+} from "./raster";
 import { type Spacing, spacingAt, STREET_WIDTHS } from "./spacing";
 
 /** The base layers that scenery is fitted round. */
@@ -25,12 +32,10 @@ export interface Terrain {
   toLand: Float32Array;
   /** To a street's drawn edge. */
   toStreet: Float32Array;
-  /** To the middle of a path, service road, railway, ferry or stream. */
+  /** To the middle of a path, service road, ferry or stream. */
   toTrail: Float32Array;
   toJunction: Float32Array;
 }
-
-const FROM_TRAIL_POINTS = 2.5;
 
 /** Paints features in order, each with one more than its index unless `valueOf` says otherwise. */
 function paint<
@@ -78,12 +83,14 @@ export function surveyTerrain(tile: TileAddress, ground: Ground): Terrain {
 }
 
 /** The one rule for where a tree or a house may have its foot. */
-export function canStandAt(terrain: Terrain, pixel: number): boolean {
+export function canStandAt(terrain: Terrain, { x, y }: Point): boolean {
   const { spacing } = terrain;
+  const pixel = pixelAt(x, y);
   return (
     terrain.toStreet[pixel] >= spacing.fromStreet &&
+    terrain.toStreet[pixelAt(x, y - spacing.rise)] >= spacing.fromStreet &&
     terrain.toJunction[pixel] >= spacing.fromJunction &&
-    terrain.toTrail[pixel] >= FROM_TRAIL_POINTS &&
+    terrain.toTrail[pixel] >= spacing.fromTrail &&
     terrain.toWater[pixel] >= spacing.fromWater &&
     terrain.isMapped[pixel] === 1
   );

@@ -60,7 +60,7 @@ export function plantTrees(
       const foot = { x: (column + spot.x) * square, y: (row + spot.y) * square };
       const pixel = pixelAt(foot.x, foot.y);
       if (roll() >= density[terrain.coverAt(pixel) ?? "bare"] || hasHouse[pixel]) continue;
-      if (!canStandAt(terrain, pixel) || isBesideBuilding(terrain, foot)) continue;
+      if (!canStandAt(terrain, foot) || isBesideBuilding(terrain, foot)) continue;
       trees.push({ fields: { kind: "tree", layout, variant: rollVariant(roll) }, parts: [[foot]] });
     }
   }
