@@ -12,7 +12,8 @@ export function openDatabase(url: string, poolOptions: pg.PoolConfig = {}): Data
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // PostGIS functions have costs that set off the JIT, which takes longer than our queries.
-    options: "-c jit=off",
+    // They also set off parallel plans, with which one tile would take cores from routing.
+    options: "-c jit=off -c max_parallel_workers_per_gather=0",
     ...poolOptions,
   });
   // A lost connection fails the query that was using it. Unheard, it would also end the process.

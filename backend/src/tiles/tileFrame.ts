@@ -1,14 +1,8 @@
 import { MAX_TILE_ZOOM } from "@elseway/shared";
 import { type SQL, sql } from "drizzle-orm";
+import { WORLD_WIDTH } from "../db/mercator";
 import type { Region } from "../region/region";
-import {
-  MARGIN_POINTS,
-  mercatorCorner,
-  mercatorMetersPerPoint,
-  TILE_EXTENT,
-  TILE_POINTS,
-  type TileAddress,
-} from "./tileGrid";
+import { MARGIN_POINTS, TILE_EXTENT, TILE_POINTS, type TileAddress } from "./tileGrid";
 
 /** The SQL that picks rows for one tile and turns their `geom` into a `shape` in its units. */
 export interface TileFrame {
@@ -31,12 +25,15 @@ export interface TileFrame {
 const UNITS_PER_POINT = TILE_EXTENT / TILE_POINTS;
 
 export function frameTile(region: Region, tile: TileAddress): TileFrame {
-  const { west, north } = mercatorCorner(tile);
-  const metersPerPoint = mercatorMetersPerPoint(tile.z);
+  const tileMeters = WORLD_WIDTH / 2 ** tile.z;
+  const west = tile.x * tileMeters - WORLD_WIDTH / 2;
+  const north = WORLD_WIDTH / 2 - tile.y * tileMeters;
+  const metersPerPoint = tileMeters / TILE_POINTS;
   const groundMetersPerPoint = metersPerPoint * Math.cos((region.center.lat * Math.PI) / 180);
   const scale = UNITS_PER_POINT / metersPerPoint;
   // The last zoom is stretched to show every closer one.
-  const tolerance = (tile.z === MAX_TILE_ZOOM ? 0.1 : 0.35) * metersPerPoint;
+  const finestUnits = tile.z === MAX_TILE_ZOOM ? 1 : 2;
+  const tolerance = (1.5 * finestUnits) / scale;
 
   function box(marginPoints: number): SQL {
     const near = marginPoints * metersPerPoint;
@@ -48,9 +45,9 @@ export function frameTile(region: Region, tile: TileAddress): TileFrame {
     return sql`ST_ClipByBox2D(ST_Simplify(${geom}, ${tolerance}), ${box(MARGIN_POINTS)}::box2d)`;
   }
 
-  function snapped(geom = sql`geom`): SQL {
+  function snapped(geom = sql`geom`, gridUnits = 1): SQL {
     const inUnits = sql`ST_TransScale(${geom}, ${-west}, ${-north}, ${scale}, ${-scale})`;
-    return sql`ST_SnapToGrid(${inUnits}, 1) as shape`;
+    return sql`ST_SnapToGrid(${inUnits}, ${gridUnits}) as shape`;
   }
 
   return {
@@ -63,7 +60,7 @@ export function frameTile(region: Region, tile: TileAddress): TileFrame {
     clipped: (geom = sql`geom`) =>
       sql`ST_AsMVTGeom(ST_Simplify(${geom}, ${tolerance}), ${box(0)}::box2d,
         ${TILE_EXTENT}, ${MARGIN_POINTS * UNITS_PER_POINT}) as shape`,
-    footprint: () => snapped(sql`ST_ForcePolygonCW(${trimmed(sql`geom`)})`),
+    footprint: () => snapped(sql`ST_ForcePolygonCW(${trimmed(sql`geom`)})`, finestUnits),
     snapped,
     // "offset 0" stops the planner from computing each shape a second time for the filter.
     encoded: (layerName, rows) => sql`(

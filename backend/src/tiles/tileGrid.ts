@@ -19,20 +19,6 @@ export interface Point {
   y: number;
 }
 
-const WORLD_MERCATOR_METERS = 40_075_016.68557849;
-
-export function mercatorMetersPerPoint(zoom: number): number {
-  return WORLD_MERCATOR_METERS / 2 ** zoom / TILE_POINTS;
-}
-
-/** The tile's top left corner in Web Mercator. */
-export function mercatorCorner({ z, x, y }: TileAddress): { west: number; north: number } {
-  return {
-    west: (x / 2 ** z - 0.5) * WORLD_MERCATOR_METERS,
-    north: (0.5 - y / 2 ** z) * WORLD_MERCATOR_METERS,
-  };
-}
-
 /** Whether the point is at least `inset` inside the tile. With none, one tile owns each point. */
 export function isInTile({ x, y }: Point, inset = 0): boolean {
   return Math.min(x, y) >= inset && Math.max(x, y) < TILE_POINTS - inset;

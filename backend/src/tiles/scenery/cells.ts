@@ -19,17 +19,17 @@ const VERGE_POINTS = 0.4 * CELL_POINTS;
 
 /** Each depth starts at a true distance from the shore, and never less than a few cells out. */
 function waterKindAt(terrain: Terrain, pixel: number): CellKind {
-  const cellsOut = terrain.toLand[pixel] / CELL_POINTS;
+  const cellsOut = terrain.toLand(pixel) / CELL_POINTS;
   const band = terrain.depthBand[pixel];
   if (cellsOut > 3.5 && band >= 6) return "deep";
   return cellsOut > 1 && band >= 3 ? "water" : "shallow";
 }
 
 function kindAt(terrain: Terrain, pixel: number): CellKind | undefined {
-  if (!terrain.isMapped[pixel]) return undefined;
-  if (terrain.toWater[pixel] <= FLOOD_POINTS) return waterKindAt(terrain, pixel);
-  if (terrain.toWater[pixel] <= BEACH_POINTS) return "sand";
-  if (terrain.tile.z >= CLOSE_ZOOM && terrain.toStreet[pixel] <= VERGE_POINTS) return "verge";
+  if (!terrain.isMapped(pixel)) return undefined;
+  if (terrain.toWater(pixel) <= FLOOD_POINTS) return waterKindAt(terrain, pixel);
+  if (terrain.toWater(pixel) <= BEACH_POINTS) return "sand";
+  if (terrain.tile.z >= CLOSE_ZOOM && terrain.toStreet(pixel) <= VERGE_POINTS) return "verge";
   const cover = terrain.coverAt(pixel);
   return cover === undefined || cover === "urban" ? "grass" : cover;
 }

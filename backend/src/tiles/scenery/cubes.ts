@@ -39,30 +39,43 @@ const TREE_SHAPES = [
   ],
 ] as const;
 
-/** The index of the building that covers most of a square, if the square is built on and clear. */
+/** The index of the building that covers most of a square, if enough of the square is built on. */
 function ownerOf(terrain: Terrain, left: number, top: number): number | undefined {
-  const pixelsByBuilding = new Map<number, number>();
+  const owners: number[] = [];
+  const shares: number[] = [];
   let builtPixels = 0;
-  let isBlocked = false;
   visitSquare(left, top, CUBE_POINTS, (pixel) => {
-    isBlocked ||= terrain.toStreet[pixel] < 0 || terrain.toWater[pixel] <= 0;
-    isBlocked ||= !terrain.isMapped[pixel];
     const building = terrain.building[pixel];
     if (building === 0) return;
     builtPixels++;
-    pixelsByBuilding.set(building, (pixelsByBuilding.get(building) ?? 0) + 1);
+    const known = owners.indexOf(building);
+    if (known >= 0) {
+      shares[known]++;
+    } else {
+      owners.push(building);
+      shares.push(1);
+    }
   });
-  if (isBlocked || builtPixels < MIN_BUILT_PIXELS) return undefined;
-  const [[owner]] = [...pixelsByBuilding].sort((a, b) => b[1] - a[1]);
-  return owner - 1;
+  if (builtPixels < MIN_BUILT_PIXELS) return undefined;
+  return owners[shares.indexOf(Math.max(...shares))] - 1;
+}
+
+function isClear(terrain: Terrain, middle: Point): boolean {
+  const corners = squareAround(middle, CUBE_POINTS - PIXEL_POINTS).map(({ x, y }) => pixelAt(x, y));
+  const centre = pixelAt(middle.x, middle.y);
+  return (
+    Math.min(terrain.toStreet(centre), terrain.toWater(centre)) >= CUBE_POINTS / 2 &&
+    corners.every((pixel) => terrain.toStreet(pixel) >= 0 && terrain.toWater(pixel) > 0) &&
+    terrain.isMapped(centre)
+  );
 }
 
 /** A cube may hide part of the street behind it, but never a junction. */
 function maxStepsAt(terrain: Terrain, { x, y }: Point): number {
   const pixel = pixelAt(x, y);
   return Math.min(
-    Math.floor((terrain.toJunction[pixel] - CUBE_POINTS / 2) / HIDDEN_POINTS_PER_STEP),
-    Math.ceil(terrain.toStreet[pixel] / (1.25 * HIDDEN_POINTS_PER_STEP)),
+    Math.floor((terrain.toJunction(pixel) - CUBE_POINTS / 2) / HIDDEN_POINTS_PER_STEP),
+    Math.ceil(terrain.toStreet(pixel) / (1.25 * HIDDEN_POINTS_PER_STEP)),
   );
 }
 
@@ -85,10 +98,11 @@ export function stackCubes(
   const isCrowded = new Uint8Array(PIXEL_COUNT);
   for (let row = 0; row < CUBES_PER_SIDE; row++) {
     for (let column = 0; column < CUBES_PER_SIDE; column++) {
+      const middle = { x: (column + 0.5) * CUBE_POINTS, y: (row + 0.5) * CUBE_POINTS };
+      if (!isClear(terrain, middle)) continue;
       const owner = ownerOf(terrain, column * CUBE_POINTS, row * CUBE_POINTS);
       if (owner === undefined) continue;
       const { height, variant } = buildings[owner].fields;
-      const middle = { x: (column + 0.5) * CUBE_POINTS, y: (row + 0.5) * CUBE_POINTS };
       const ownSteps = Math.max(1, Math.min(MAX_STEPS, Math.floor(height / STEP_METERS)));
       const extraSteps = diceAt(terrain.tile, column, row)() < RAISED_SHARE ? 1 : 0;
       const steps = Math.min(ownSteps + extraSteps, maxStepsAt(terrain, middle));

@@ -25,11 +25,11 @@ const OPEN_SEA_SHARE = 0.45;
 function hasRoom(terrain: Terrain, spot: Point, taken: readonly Point[]): boolean {
   const pixel = pixelAt(spot.x, spot.y);
   return (
-    terrain.toLand[pixel] >= ORNAMENT_ROOM_POINTS &&
-    terrain.toStreet[pixel] >= ORNAMENT_ROOM_POINTS &&
-    terrain.toTrail[pixel] >= ORNAMENT_ROOM_POINTS / 2 &&
-    squareAround(spot, 1.5 * ORNAMENT_ROOM_POINTS).every(
-      ({ x, y }) => terrain.isMapped[pixelAt(x, y)],
+    terrain.toLand(pixel) >= ORNAMENT_ROOM_POINTS &&
+    terrain.toStreet(pixel) >= ORNAMENT_ROOM_POINTS &&
+    terrain.toTrail(pixel) >= ORNAMENT_ROOM_POINTS / 2 &&
+    squareAround(spot, 1.5 * ORNAMENT_ROOM_POINTS).every(({ x, y }) =>
+      terrain.isMapped(pixelAt(x, y)),
     ) &&
     taken.every((other) => distance(other, spot) >= APART_POINTS)
   );
@@ -48,7 +48,9 @@ function bestSpot(
   for (let down = INSET_POINTS; down <= last; down += SEARCH_STEP_POINTS) {
     for (let across = INSET_POINTS; across <= last; across += SEARCH_STEP_POINTS) {
       const spot = { x: column * SQUARE_POINTS + across, y: row * SQUARE_POINTS + down };
-      const offshore = terrain.toLand[pixelAt(spot.x, spot.y)];
+      const pixel = pixelAt(spot.x, spot.y);
+      if (terrain.toWater(pixel) > 0) continue;
+      const offshore = terrain.toLand(pixel);
       const offBest = Math.abs(Math.min(offshore, OPEN_SEA_POINTS) - BEST_OFFSHORE_POINTS);
       // The pull to the square's middle spreads neighbours out, and the dice break up the grid.
       const offMiddle = Math.abs(across - SQUARE_POINTS / 2) + Math.abs(down - SQUARE_POINTS / 2);

@@ -5,9 +5,6 @@ export const PIXEL_POINTS = 2;
 const SIDE = (TILE_POINTS + 2 * MARGIN_POINTS) / PIXEL_POINTS;
 export const PIXEL_COUNT = SIDE * SIDE;
 
-/** The distance to something that is nowhere on the raster. */
-export const FAR_POINTS = 10_000;
-
 type Visit = (pixel: number) => void;
 
 function toPixels(points: number): number {
@@ -89,36 +86,42 @@ export function visitLines(lines: readonly Point[][], visit: Visit): void {
   }
 }
 
+/** A pixel's distance in points to the nearest of something. */
+export type Distances = (pixel: number) => number;
+
+/** Distances are worked out in whole tenths of a point, several times quicker than in floats. */
+const TENTHS = 10;
+const STRAIGHT = PIXEL_POINTS * TENTHS;
+const DIAGONAL = Math.round(STRAIGHT * Math.SQRT2);
+const NOWHERE = 30_000;
+
 /** One chamfer pass: each pixel learns from the neighbours that the pass has already been to. */
-function sweep(field: Float32Array, direction: 1 | -1): void {
-  const diagonal = PIXEL_POINTS * Math.SQRT2;
+function sweep(field: Int16Array, direction: 1 | -1): void {
   let pixel = direction === 1 ? 0 : PIXEL_COUNT - 1;
+  const rowStep = direction * SIDE;
   for (let row = 0; row < SIDE; row++) {
+    let previous = NOWHERE;
+    let aboveBehind = NOWHERE;
+    let above = row > 0 ? field[pixel - rowStep] : NOWHERE;
     for (let column = 0; column < SIDE; column++, pixel += direction) {
-      let nearest = field[pixel];
-      if (column > 0) nearest = Math.min(nearest, field[pixel - direction] + PIXEL_POINTS);
-      if (row > 0) {
-        const behind = pixel - direction * SIDE;
-        nearest = Math.min(nearest, field[behind] + PIXEL_POINTS);
-        if (column > 0) nearest = Math.min(nearest, field[behind - direction] + diagonal);
-        if (column < SIDE - 1) nearest = Math.min(nearest, field[behind + direction] + diagonal);
-      }
-      field[pixel] = nearest;
+      const aboveAhead =
+        row > 0 && column < SIDE - 1 ? field[pixel - rowStep + direction] : NOWHERE;
+      const fromAbove = Math.min(above + STRAIGHT, Math.min(aboveBehind, aboveAhead) + DIAGONAL);
+      previous = Math.min(field[pixel], fromAbove, previous + STRAIGHT);
+      field[pixel] = previous;
+      aboveBehind = above;
+      above = aboveAhead;
     }
   }
 }
 
-/**
- * Each pixel's distance in points to the nearest thing that `draw` marks. A mark with a radius is a
- * disc, and distances inside it are negative.
- */
-export function distanceField(
-  draw: (mark: (pixel: number, radius?: number) => void) => void,
-): Float32Array {
-  const field = new Float32Array(PIXEL_COUNT).fill(FAR_POINTS);
+type Draw = (mark: (pixel: number, radius?: number) => void) => void;
+
+function measure(draw: Draw): Int16Array {
+  const field = new Int16Array(PIXEL_COUNT).fill(NOWHERE);
   let isBlank = true;
   draw((pixel, radius = 0) => {
-    field[pixel] = Math.min(field[pixel], -radius);
+    field[pixel] = Math.min(field[pixel], -radius * TENTHS);
     isBlank = false;
   });
   if (isBlank) return field;
@@ -127,8 +130,18 @@ export function distanceField(
   return field;
 }
 
-export function distanceToPixels(isTarget: (pixel: number) => boolean): Float32Array {
-  return distanceField((mark) => {
-    for (let pixel = 0; pixel < PIXEL_COUNT; pixel++) if (isTarget(pixel)) mark(pixel);
+/**
+ * Distances to whatever `draw` marks, measured when first asked for. A mark with a radius is a
+ * disc, and distances inside it are negative.
+ */
+export function distancesTo(draw: Draw): Distances {
+  let field: Int16Array | undefined;
+  return (pixel) => (field ??= measure(draw))[pixel] / TENTHS;
+}
+
+export function distancesToValue(raster: Uint8Array, value: number): Distances {
+  return distancesTo((mark) => {
+    if (!raster.includes(value)) return;
+    for (let pixel = 0; pixel < PIXEL_COUNT; pixel++) if (raster[pixel] === value) mark(pixel);
   });
 }

@@ -1,8 +1,9 @@
 import type { LayerFeature } from "../mvt";
-import { mercatorMetersPerPoint, type Point } from "../tileGrid";
+import type { Point } from "../tileGrid";
 import { distance, ringArea } from "./shapes";
 
-const RIM_MERCATOR_METERS = 1;
+/** One Web Mercator metre at zoom 16. */
+const RIM_POINTS = 0.837;
 
 /** Bounds how far the tip of a sharp corner moves. */
 const MIN_CORNER_SPREAD = 0.5;
@@ -14,7 +15,7 @@ function inward(from: Point, to: Point): Point {
 }
 
 /** A ring with every edge moved into the building, or nothing if no roof would be left. */
-function insetRing(ring: readonly Point[], rim: number): Point[] | undefined {
+function insetRing(ring: readonly Point[]): Point[] | undefined {
   const corners = ring.filter((point, index) => index > 0 && distance(ring[index - 1], point) > 0);
   if (corners.length < 3) return undefined;
   let perimeter = 0;
@@ -25,22 +26,18 @@ function insetRing(ring: readonly Point[], rim: number): Point[] | undefined {
     const spread = Math.max(MIN_CORNER_SPREAD, 1 + before.x * after.x + before.y * after.y);
     perimeter += distance(corner, next);
     return {
-      x: corner.x + ((before.x + after.x) * rim) / spread,
-      y: corner.y + ((before.y + after.y) * rim) / spread,
+      x: corner.x + ((before.x + after.x) * RIM_POINTS) / spread,
+      y: corner.y + ((before.y + after.y) * RIM_POINTS) / spread,
     };
   });
   const area = ringArea(ring);
-  return area >= 0 && area <= perimeter * rim ? undefined : [...moved, moved[0]];
+  return area >= 0 && area <= perimeter * RIM_POINTS ? undefined : [...moved, moved[0]];
 }
 
 /** Each footprint shrunk a little. Drawn over a cap of another colour, it leaves a rim. */
-export function insetRoofs(
-  zoom: number,
-  buildings: readonly LayerFeature<"building">[],
-): LayerFeature<"roof">[] {
-  const rim = RIM_MERCATOR_METERS / mercatorMetersPerPoint(zoom);
+export function insetRoofs(buildings: readonly LayerFeature<"building">[]): LayerFeature<"roof">[] {
   return buildings.flatMap(({ fields, parts }) => {
-    const rings = parts.map((ring) => insetRing(ring, rim));
+    const rings = parts.map((ring) => insetRing(ring));
     return rings[0] ? [{ fields, parts: rings.filter((ring) => ring !== undefined) }] : [];
   });
 }

@@ -52,6 +52,6 @@ export function makeScenery(tile: TileAddress, surroundings: Surroundings): Scen
     ornament: placeOrnaments(terrain, labels.map(pointOf)),
     cell: layCells(terrain),
     cube: isClose ? stackCubes(terrain, building, inRows) : [],
-    roof: isClose ? insetRoofs(tile.z, building) : [],
+    roof: isClose ? insetRoofs(building) : [],
   };
 }

@@ -3,8 +3,9 @@ import type { LayerFeature } from "../mvt";
 import type { Point, TileAddress } from "../tileGrid";
 import { visitJunctions } from "./junctions";
 import {
-  distanceField,
-  distanceToPixels,
+  type Distances,
+  distancesTo,
+  distancesToValue,
   fillPolygon,
   PIXEL_COUNT,
   pixelAt,
@@ -19,23 +20,26 @@ export type Ground = {
   ]: LayerFeature<Name>[];
 };
 
-/** A tile's ground as rasters. Each `to…` is a distance in points. */
+/** A tile's ground as rasters. */
 export interface Terrain {
   tile: TileAddress;
   spacing: Spacing;
-  isMapped: Uint8Array;
+  isMapped(pixel: number): boolean;
   depthBand: Uint8Array;
   /** One more than the building's index, or 0 for none. */
   building: Uint16Array;
   coverAt(pixel: number): CoverKind | undefined;
-  toWater: Float32Array;
-  toLand: Float32Array;
+  toWater: Distances;
+  toLand: Distances;
   /** To a street's drawn edge. */
-  toStreet: Float32Array;
+  toStreet: Distances;
   /** To the middle of a path, service road, ferry or stream. */
-  toTrail: Float32Array;
-  toJunction: Float32Array;
+  toTrail: Distances;
+  toJunction: Distances;
 }
+
+const LAND = 1;
+const WATER = 2;
 
 /** Paints features in order, each with one more than its index unless `valueOf` says otherwise. */
 function paint<
@@ -55,30 +59,30 @@ export function surveyTerrain(tile: TileAddress, ground: Ground): Terrain {
   const roads = ground.road.filter(({ fields }) => fields.level !== "tunnel");
   const streets = roads.filter(({ fields }) => fields.class in STREET_WIDTHS);
   const trails = roads.filter(({ fields }) => !(fields.class in STREET_WIDTHS));
-  const isMapped = paint(new Uint8Array(PIXEL_COUNT), ground.region, () => 1);
-  const isWater = paint(new Uint8Array(PIXEL_COUNT), ground.water, () => 1);
+  const surface = paint(new Uint8Array(PIXEL_COUNT), ground.region, () => LAND);
+  paint(surface, ground.water, () => WATER);
   const cover = paint(new Uint16Array(PIXEL_COUNT), ground.cover);
   const coverKinds = [undefined, ...ground.cover.map(({ fields }) => fields.kind)];
 
   return {
     tile,
     spacing,
-    isMapped,
+    isMapped: (pixel) => surface[pixel] !== 0,
     depthBand: paint(new Uint8Array(PIXEL_COUNT), ground.depth, ({ fields }) => fields.band),
     building: paint(new Uint16Array(PIXEL_COUNT), ground.building),
     coverAt: (pixel) => coverKinds[cover[pixel]],
-    toWater: distanceToPixels((pixel) => isWater[pixel] === 1),
-    toLand: distanceToPixels((pixel) => isWater[pixel] === 0 && isMapped[pixel] === 1),
-    toStreet: distanceField((mark) => {
+    toWater: distancesToValue(surface, WATER),
+    toLand: distancesToValue(surface, LAND),
+    toStreet: distancesTo((mark) => {
       for (const { fields, parts } of streets) {
         const halfWidth = spacing.streetHalfWidth * (STREET_WIDTHS[fields.class] ?? 0);
         visitLines(parts, (pixel) => mark(pixel, halfWidth));
       }
     }),
-    toTrail: distanceField((mark) => {
+    toTrail: distancesTo((mark) => {
       for (const { parts } of [...trails, ...ground.waterway]) visitLines(parts, mark);
     }),
-    toJunction: distanceField((mark) => visitJunctions(streets, mark)),
+    toJunction: distancesTo((mark) => visitJunctions(streets, mark)),
   };
 }
 
@@ -87,11 +91,11 @@ export function canStandAt(terrain: Terrain, { x, y }: Point): boolean {
   const { spacing } = terrain;
   const pixel = pixelAt(x, y);
   return (
-    terrain.toStreet[pixel] >= spacing.fromStreet &&
-    terrain.toStreet[pixelAt(x, y - spacing.rise)] >= spacing.fromStreet &&
-    terrain.toJunction[pixel] >= spacing.fromJunction &&
-    terrain.toTrail[pixel] >= spacing.fromTrail &&
-    terrain.toWater[pixel] >= spacing.fromWater &&
-    terrain.isMapped[pixel] === 1
+    terrain.toStreet(pixel) >= spacing.fromStreet &&
+    terrain.toStreet(pixelAt(x, y - spacing.rise)) >= spacing.fromStreet &&
+    terrain.toJunction(pixel) >= spacing.fromJunction &&
+    (spacing.fromTrail === 0 || terrain.toTrail(pixel) >= spacing.fromTrail) &&
+    terrain.toWater(pixel) >= spacing.fromWater &&
+    terrain.isMapped(pixel)
   );
 }
