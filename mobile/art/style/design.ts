@@ -22,7 +22,7 @@ export interface RoadLook {
 }
 
 export interface RoadDesign {
-  /** Motorways are drawn a little wider than this, and slip roads narrower. */
+  /** Motorways are drawn a little wider than this, and one-way and slip roads narrower. */
   major: RoadLook;
   minor: RoadLook;
   /** Alleys, drives and pedestrian streets. */

@@ -20,9 +20,9 @@ export interface Taper {
 
 // prettier-ignore
 export const TAPERS = {
-  major: { out: [[6, 0.1], [10, 0.22], [12, 0.38], [13, 0.56]], in: [20, 3] },
-  minor: { out: [[11, 0.08], [12, 0.2], [13, 0.44]], in: [20, 3] },
-  route: { out: [[6, 0.7], [12, 0.9]], in: [20, 1.5] },
+  major: { out: [[6, 0.1], [10, 0.18], [12, 0.28], [13, 0.44]], in: [20, 3] },
+  minor: { out: [[11, 0.08], [12, 0.17], [13, 0.36]], in: [20, 3] },
+  route: { out: [[6, 0.8], [12, 1]], in: [20, 1.5] },
 } satisfies Record<string, Taper>;
 
 export function pairOf(size: Size): [number, number] {

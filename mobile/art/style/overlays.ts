@@ -1,13 +1,20 @@
 import { puckScale } from "@/lib/map/style";
 import { LAYERS, SOURCES } from "@/lib/map/styleContract";
 import type { Lettering, MapDesign } from "./design";
-import { byZoom, type Expression, GUIDANCE_ZOOM, HOME_ZOOM, sized, TAPERS } from "./expressions";
+import {
+  byZoom,
+  CLOSE_ZOOM,
+  type Expression,
+  farAndNear,
+  GUIDANCE_ZOOM,
+  HOME_ZOOM,
+  sized,
+  TAPERS,
+} from "./expressions";
 import { background, type Layer, type Stroke, strokes, symbol, type SymbolLook } from "./layers";
 import { lettered } from "./lettering";
 
 type Layout = SymbolLook["layout"];
-
-const ALWAYS_DRAWN: Layout = { "icon-allow-overlap": true, "icon-ignore-placement": true };
 
 export function nightLayer({ night }: MapDesign): Layer {
   const veil = background({ "background-color": night.color, "background-opacity": night.opacity });
@@ -17,21 +24,26 @@ export function nightLayer({ night }: MapDesign): Layer {
 export function routeLayers({ route }: MapDesign): Layer[] {
   const along = (source: string, pens: Stroke[]): Layer[] =>
     strokes({ source }, pens, { taper: TAPERS.route });
-  const marks: Layout = {
-    ...ALWAYS_DRAWN,
-    "symbol-placement": "line",
-    "symbol-spacing": 30,
-    "icon-image": "route-mark",
-    "icon-size": sized([0.36, 1], TAPERS.route),
-    "icon-rotation-alignment": "map",
-  };
   return [
     ...along(SOURCES.otherRoutes, route.others),
     ...along(SOURCES.travelled, route.travelled),
     ...along(SOURCES.lastLeg, route.lastLeg),
     ...along(SOURCES.route, route.chosen),
-    symbol({ source: SOURCES.route }, [{ layout: marks }], { minzoom: 11 }),
   ];
+}
+
+/** From high up, where a name could hide a whole turn, the marks push names off the route. */
+function routeMarks(): Layer {
+  const layout: Layout = {
+    "symbol-placement": "line",
+    "symbol-spacing": farAndNear(18, 30),
+    "icon-image": "route-mark",
+    "icon-size": sized([0.36, 1], TAPERS.route),
+    "icon-rotation-alignment": "map",
+    "icon-allow-overlap": true,
+    "icon-ignore-placement": ["step", ["zoom"], false, CLOSE_ZOOM, true],
+  };
+  return symbol({ source: SOURCES.route }, [{ layout }]);
 }
 
 function pinLooks(style: Lettering, namedFromZoom: number, more: Layout): Partial<SymbolLook>[] {
@@ -64,20 +76,22 @@ function placePins(style: Lettering): Layer {
 
 /** A route's time sits close to its line; the next street's name stands well clear of the turn. */
 function plates(style: Lettering): Layer {
-  const lift = byZoom([HOME_ZOOM, ["literal", [0, -20]]], [16.5, ["literal", [0, -34]]]);
+  // An offset is in screen points. A translation would shrink under pitch, onto the turn.
+  const above = (points: number): Expression => [
+    "literal",
+    [0, -Math.round((points / style.size) * 10) / 10],
+  ];
   const passedOver: Expression = ["==", ["get", "chosen"], false];
   const raised: SymbolLook = {
     layout: {
       "text-size": ["case", passedOver, Math.round(style.size * 0.86), style.size],
       "text-max-width": 16,
+      "text-anchor": "bottom",
+      "text-offset": farAndNear(above(12), above(25)),
       "icon-allow-overlap": true,
       "text-allow-overlap": true,
     },
     paint: {
-      "icon-translate": lift,
-      "icon-translate-anchor": "viewport",
-      "text-translate": lift,
-      "text-translate-anchor": "viewport",
       "text-opacity": ["case", passedOver, 0.72, 1],
     },
   };
@@ -94,7 +108,7 @@ export function markerLayers({ labels }: MapDesign): Layer[] {
     "icon-allow-overlap": true,
   };
   const puck: Layout = {
-    ...ALWAYS_DRAWN,
+    "icon-allow-overlap": true,
     "icon-image": "puck",
     "icon-size": byZoom([HOME_ZOOM, puckScale(HOME_ZOOM)], [16.5, puckScale(16.5)]),
     "icon-rotate": ["get", "rotation"],
@@ -102,6 +116,7 @@ export function markerLayers({ labels }: MapDesign): Layer[] {
   };
   return [
     placePins(labels.pin),
+    routeMarks(),
     { ...symbol({ source: SOURCES.pins }, results), id: LAYERS.pins },
     symbol({ source: SOURCES.destination }, [{ layout: destination }]),
     plates(labels.plate),

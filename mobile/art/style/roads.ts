@@ -16,7 +16,9 @@ const MAJOR_WIDTH: Expression = [
   ["==", ["get", "link"], true],
   0.62,
   is("class", "motorway"),
-  1.1,
+  1.05,
+  ["==", ["get", "oneway"], true],
+  0.82,
   1,
 ];
 

@@ -2,7 +2,7 @@ import { byVariant, byZoom, CLOSE_ZOOM, type Expression } from "../../../../art/
 import { extrusion, fill, type Layer, strokes } from "../../../../art/style/layers";
 import { CYAN, MAGENTA, RAISED } from "../palette";
 
-const LANDMARK_SQUARE_METERS = 1100;
+const LANDMARK_SQUARE_METERS = 620;
 const TALLEST_METERS = 56;
 
 const FLAT = { minzoom: 14, maxzoom: CLOSE_ZOOM };
@@ -10,7 +10,14 @@ const CLOSE = { minzoom: CLOSE_ZOOM };
 const TOP: Expression = ["min", ["*", ["get", "height"], 1.3], TALLEST_METERS];
 const RIM = byVariant(["#7D6BFF", CYAN, "#7D6BFF", MAGENTA]);
 
-/** Only large buildings glow, or a dense town would drown its streets. */
+const LIT = byVariant(["#3D8BFF", CYAN, MAGENTA, MAGENTA]);
+/** Only some large buildings glow, or a dense town would drown its streets. */
+const GLOWS: Expression = [
+  "all",
+  [">", ["get", "area"], LANDMARK_SQUARE_METERS],
+  ["<", ["%", ["get", "variant"], 5], 2],
+];
+
 export const FOOTPRINTS: Layer[] = [
   fill(
     "building",
@@ -32,10 +39,10 @@ export const FOOTPRINTS: Layer[] = [
   ...strokes(
     "building",
     [
-      { color: RIM, width: [6, 10], blur: [4, 6], opacity: 0.4 },
-      { color: RIM, width: [1, 1.6] },
+      { color: LIT, width: [6, 10], blur: [4, 6], opacity: 0.4 },
+      { color: LIT, width: [1.1, 1.6] },
     ],
-    { ...FLAT, filter: [">", ["get", "area"], LANDMARK_SQUARE_METERS] },
+    { ...FLAT, filter: GLOWS },
   ),
 ];
 
@@ -59,7 +66,7 @@ export const TOWERS: Layer[] = [
     {
       "fill-extrusion-color": RIM,
       "fill-extrusion-base": TOP,
-      "fill-extrusion-height": ["+", TOP, 0.2],
+      "fill-extrusion-height": ["+", TOP, 0.7],
       "fill-extrusion-vertical-gradient": false,
     },
     CLOSE,
@@ -67,9 +74,9 @@ export const TOWERS: Layer[] = [
   extrusion(
     "roof",
     {
-      "fill-extrusion-color": byVariant(["#1A1444", "#131C4A", "#1A1444", "#251240"]),
+      "fill-extrusion-color": byVariant(["#120D36", "#0B153C", "#120D36", "#1C0B32"]),
       "fill-extrusion-base": TOP,
-      "fill-extrusion-height": ["+", TOP, 0.35],
+      "fill-extrusion-height": ["+", TOP, 0.8],
     },
     CLOSE,
   ),

@@ -85,8 +85,8 @@ export const MAP: MapDesign = {
   light: { anchor: "viewport", intensity: 0.15 },
   scenery: {
     layout: "scatter",
-    far: { tree: ["pine", "gem", "pine", "", "pine", "poplar", "gem", ""] },
-    near: { tree: ["pine-near", "gem-near", "pine-near", "", "pine-near", "poplar-near", "", ""] },
+    far: { tree: ["pine", "", "gem", "", "pine", "", "poplar", ""] },
+    near: { tree: ["pine-near", "gem-near", "", "", "pine-near", "poplar-near", "", ""] },
     ornaments: ["yacht", "hydrofoil"],
   },
   night: { color: NIGHT, opacity: 0.2 },

@@ -17,23 +17,23 @@ function doubled({ width, height, markup }: Sprite): Sprite {
 }
 
 function scanlines(): Sprite {
-  const lines = repeat(32, (row) => `M0 ${row * 6 + 3}H192`);
-  const glints = repeat(9, (glint) => {
-    const length = 12 + noise(glint, 4) * 26;
-    const x = 2 + ((glint * 0.382 + noise(glint, 5) * 0.15) % 1) * (188 - length);
-    const y = Math.floor(glint * 3.5 + noise(glint, 6) * 2) * 6 + 3;
+  const lines = repeat(32, (row) => `M0 ${row * 4 + 2}H128`);
+  const glints = repeat(6, (glint) => {
+    const length = 9 + noise(glint, 4) * 18;
+    const x = 2 + ((glint * 0.382 + noise(glint, 5) * 0.15) % 1) * (124 - length);
+    const y = Math.floor(glint * 5 + noise(glint, 6) * 4) * 4 + 2;
     const strength = { "stroke-opacity": 0.4 + noise(glint, 7) * 0.4 };
-    return stroked(`M${x} ${y}h${length}`, glint % 2 ? MAGENTA : CYAN, 1.2, strength);
+    return stroked(`M${x} ${y}h${length}`, glint % 2 ? MAGENTA : CYAN, 0.9, strength);
   });
-  return tile(192, WATER, stroked(lines, "#0B2C5E", 1), glints);
+  return tile(128, WATER, stroked(lines, "#0B2C5E", 0.8), glints);
 }
 
 function wall(ground: string, lights: string[], seed: number): Sprite {
-  const windows = repeat(48, (pane) => {
+  const windows = repeat(80, (pane) => {
     const luck = noise(pane, seed);
-    const box = boxPath((pane % 6) * 10.667 + 2.5, Math.floor(pane / 6) * 8 + 2.5, 5.5, 3);
+    const box = boxPath((pane % 8) * 8 + 1.5, Math.floor(pane / 8) * 6.4 + 2, 5, 2.6);
     const color = lights[Math.floor(noise(pane, seed + 1) * lights.length)];
-    return filled(box, color, { "fill-opacity": luck > 0.52 ? luck : 0.1 });
+    return filled(box, color, { "fill-opacity": luck > 0.45 ? 0.3 + luck * 0.7 : 0.16 });
   });
   return tile(64, ground, windows);
 }

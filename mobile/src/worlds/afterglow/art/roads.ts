@@ -1,6 +1,12 @@
 import type { MapDesign, RoadDesign } from "../../../../art/style/design";
-import { byZoom, CLOSE_ZOOM, type Expression, is } from "../../../../art/style/expressions";
-import { BLUSH, CYAN, LILAC, LIME, MAGENTA, MINT, NIGHT, ORANGE, WHITE } from "../palette";
+import {
+  byZoom,
+  CLOSE_ZOOM,
+  type Expression,
+  farAndNear,
+  is,
+} from "../../../../art/style/expressions";
+import { BLUSH, CYAN, LILAC, LIME, MAGENTA, MINT, NIGHT, WHITE } from "../palette";
 
 const BLUE = "#5C6BFF";
 const PALE_TUBE = "#CBC8FF";
@@ -17,31 +23,44 @@ export const ROADS: RoadDesign = {
         color: motorwayOr("#FF5A3D", MAGENTA),
         width: [30, 72],
         blur: [13, 22],
-        opacity: 0.7,
+        opacity: byZoom([12.5, 0.28], [14.5, 0.7]),
         cap: "butt",
       },
     ],
     casing: [
       {
-        color: byZoom([11, motorwayOr(ORANGE, "#FF5CB1")], [14, motorwayOr("#FFCBA8", BLUSH)]),
+        color: byZoom(
+          [12.8, motorwayOr("#E0702E", "#D92A8A")],
+          [14.2, motorwayOr("#FFCBA8", BLUSH)],
+        ),
         width: [8.4, 36],
       },
     ],
     surface: [
-      { color: "#2A0626", width: [4.8, 30], minzoom: 12.5, opacity: byZoom([12.5, 0], [13.5, 1]) },
+      {
+        color: farAndNear("#2A0626", "#12031A"),
+        width: [4.8, 30],
+        minzoom: 13,
+        opacity: byZoom([13, 0], [13.6, 1]),
+      },
     ],
     markings: [{ color: MAGENTA, width: [0.6, 1.6], dash: [5, 6], minzoom: CLOSE_ZOOM }],
-    over: [{ color: MAGENTA, width: [4.8, 30], opacity: 0.16, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: [{ color: MAGENTA, width: [4.8, 30], opacity: 0.14, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
   minor: {
     under: [
       { color: BLUE, width: [15, 44], blur: [6, 12], opacity: 0.6, cap: "butt", minzoom: 13.5 },
     ],
     casing: [
-      { color: byZoom([11, "#2E2A8C"], [13, "#5F62E6"], [14.2, PALE_TUBE]), width: [5, 24] },
+      { color: byZoom([11, "#28247A"], [13, "#4B4BC8"], [14.2, PALE_TUBE]), width: [5, 24] },
     ],
     surface: [
-      { color: "#161052", width: [2.6, 19], minzoom: 13.2, opacity: byZoom([13.2, 0], [14, 1]) },
+      {
+        color: farAndNear("#161052", "#0A0630"),
+        width: [2.6, 19],
+        minzoom: 13.2,
+        opacity: byZoom([13.2, 0], [14, 1]),
+      },
     ],
     markings: [{ color: BLUE, width: [0.4, 1], dash: [5, 6], minzoom: CLOSE_ZOOM }],
     over: [{ color: BLUE, width: [2.6, 19], opacity: 0.2, cap: "butt", minzoom: CLOSE_ZOOM }],
@@ -66,7 +85,7 @@ export const ROUTE: MapDesign["route"] = {
     { color: MINT, width: [7.5, 18] },
     { color: "#0A5A50", width: [4, 12] },
   ],
-  travelled: [{ color: "#6C7526", width: [3, 8] }],
+  travelled: [{ color: LIME, width: [3, 6], opacity: 0.3 }],
   lastLeg: [{ color: LIME, width: [3, 6], dash: [1, 1] }],
   chosen: [
     { color: LIME, width: [32, 72], blur: [14, 30], opacity: 0.5 },
