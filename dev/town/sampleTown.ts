@@ -1,5 +1,5 @@
 import { toLngLat } from "@elseway/shared";
-import { LineIndex } from "./geometry/lineIndex";
+import type { LineIndex } from "./geometry/lineIndex";
 import { circle, ribbon } from "./geometry/shapes";
 import { raiseBuildings } from "./grow/buildings";
 import { createChance } from "./grow/chance";
@@ -7,7 +7,7 @@ import { sowFields } from "./grow/fields";
 import { layOutRoads } from "./grow/layout";
 import { Names } from "./grow/names";
 import { Network } from "./grow/network";
-import { chooseParks } from "./grow/parks";
+import { chooseParks, pathsAcross } from "./grow/parks";
 import { waysOf } from "./grow/ways";
 import { SAMPLE_TOWN_NAME } from "./name";
 import { OsmBuilder } from "./osmBuilder";
@@ -16,6 +16,7 @@ import { EXIT_SIGNS, MOTORWAY } from "./plan/motorway";
 import { MAIN_ROADS, RAILWAY, ROUNDABOUT_RADIUS_METERS, ROUNDABOUTS } from "./plan/roads";
 import { SITE_SPOTS, SITES } from "./plan/sites";
 import {
+  BROOKS,
   CENTRE,
   COAST,
   ISLAND,
@@ -23,7 +24,7 @@ import {
   NORTH_EAST,
   onEarth,
   RIVER,
-  SEA,
+  indexWater,
   SOUTH_WEST,
 } from "./plan/terrain";
 import type { Area, Spot } from "./plan/types";
@@ -52,15 +53,13 @@ const PLANNED_SPOTS: Spot[] = [
 
 function reservedGround(): LineIndex<unknown> {
   const rings = [
-    SEA,
     ...[...NATURE, ...Object.values(SITES)].map(({ ring }) => ring),
     ...MOTORWAY.map(({ line }) => ribbon(line, () => 70)),
     ribbon(RAILWAY.line, () => 20),
     ...Object.values(ROUNDABOUTS).map((centre) => circle(centre, ROUNDABOUT_RADIUS_METERS + 18)),
   ];
-  const reserved = LineIndex.of(rings, (ring) => ring);
-  // A second ring of the same owner is a hole in it.
-  reserved.add(ISLAND, SEA);
+  const reserved = indexWater();
+  for (const ring of rings) reserved.add(ring, ring);
   return reserved;
 }
 
@@ -78,14 +77,16 @@ export function buildSampleTown(): OsmBuilder {
   for (const { ring } of parks) ground.reserved.add(ring, ring);
   const { buildings, shops } = raiseBuildings(layout.streets, ground, names);
   const fields = sowFields(layout.streets, ground);
+  const ways = [...waysOf(layout, ground.network.junctions), ...parks.flatMap(pathsAcross)];
 
   const osm = new OsmBuilder([...toLngLat(onEarth(SOUTH_WEST)), ...toLngLat(onEarth(NORTH_EAST))]);
   osm.way(COAST.map(onEarth), { natural: "coastline" });
   osm.way(ISLAND.map(onEarth), { natural: "coastline" });
   osm.way(RIVER.toReversed().map(onEarth), { waterway: "river", name: "River Lark" });
-  for (const { line, tags } of waysOf(layout, ground.network.junctions)) {
-    osm.way(line.map(onEarth), tags);
+  for (const [name, line] of Object.entries(BROOKS)) {
+    osm.way(line.map(onEarth), { waterway: "stream", name });
   }
+  for (const { line, tags } of ways) osm.way(line.map(onEarth), tags);
   for (const { ring, tags } of [...fields, ...PLANNED_AREAS, ...parks, ...buildings]) {
     osm.way(ring.map(onEarth), tags);
   }

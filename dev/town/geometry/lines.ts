@@ -75,6 +75,16 @@ export function offset(line: Line, meters: number | ((share: number) => number))
   });
 }
 
+/** The line with small irregular bends, as of a brook or a rocky shore. Its ends stay put. */
+export function roughen(line: Line, meters: number): Line {
+  return offset(line, (share) => {
+    const vertex = share * line.length;
+    const wobble =
+      Math.sin(vertex * 0.37) + Math.sin(vertex * 0.83) / 2 + Math.sin(vertex * 1.9) / 4;
+    return meters * wobble * Math.min(1, vertex / 4, (line.length - vertex) / 4);
+  });
+}
+
 /** The pose some way along a line and to the left of it. */
 export function poseAlong(line: Line, meters: number, leftMeters = 0): Pose {
   let index = 0;

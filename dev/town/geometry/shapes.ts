@@ -21,11 +21,11 @@ export function circle(centre: Point, radiusMeters: number): Ring {
 /** An irregular patch, such as a wood or a lake. Its position decides its shape. */
 export function patch(centre: Point, radiusMeters: number): Ring {
   const swell = (angle: number): number =>
-    [2, 3, 5, 8, 11].reduce(
+    [2, 3, 5, 8, 13, 19, 31].reduce(
       (sum, lobes) => sum + (Math.sin(lobes * (angle + centre[0]) + centre[1]) * 0.36) / lobes,
       1,
     );
-  const corners = Math.min(40, Math.ceil(radiusMeters / 5));
+  const corners = Math.ceil(radiusMeters / 6);
   return smooth(around(centre, corners, (angle) => radiusMeters * swell(angle)));
 }
 

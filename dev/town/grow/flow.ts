@@ -1,27 +1,30 @@
 import { angleAtVertex, type Pose } from "../geometry/lines";
-import { distance, QUARTER_TURN, type Point } from "../geometry/points";
+import { QUARTER_TURN, type Point } from "../geometry/points";
 import type { District } from "../plan/districts";
 import { MAIN_ROADS } from "../plan/roads";
 import { isThroughRoad } from "../plan/types";
 import type { Chance } from "./chance";
 
 const VERTICES_PER_GUIDE = 8;
+const SOFTENING_METERS = 110;
 
 // Angles are taken four times over, so that directions a quarter turn apart add up as one.
 const GUIDES = MAIN_ROADS.filter(isThroughRoad).flatMap(({ line }) =>
   line
     .map((point, index) => ({ point, angle: 4 * angleAtVertex(line, index) }))
     .filter((_, index) => index % VERTICES_PER_GUIDE === 0)
-    .map(({ point, angle }) => ({ point, cos: Math.cos(angle), sin: Math.sin(angle) })),
+    .map(({ point: [x, y], angle }) => ({ x, y, cos: Math.cos(angle), sin: Math.sin(angle) })),
 );
 
 /** The direction that runs along or square to the main roads nearby. */
-function grainAt(point: Point): number {
-  let [cos, sin] = [0, 0];
+function grainAt([x, y]: Point): number {
+  let cos = 0;
+  let sin = 0;
   for (const guide of GUIDES) {
-    const squared = (distance(point, guide.point) + 60) ** 2;
-    cos += guide.cos / (squared * squared);
-    sin += guide.sin / (squared * squared);
+    const squaredMeters = (guide.x - x) ** 2 + (guide.y - y) ** 2 + SOFTENING_METERS ** 2;
+    const weight = 1 / (squaredMeters * squaredMeters);
+    cos += guide.cos * weight;
+    sin += guide.sin * weight;
   }
   return Math.atan2(sin, cos) / 4;
 }

@@ -1,7 +1,7 @@
 import { endOf, segmentsOf, type Line } from "../geometry/lines";
 import { between, distance, type Point } from "../geometry/points";
 import { circle } from "../geometry/shapes";
-import { COUNTRYSIDE, type Character } from "../plan/districts";
+import { COUNTRYSIDE, type District } from "../plan/districts";
 import { MOTORWAY } from "../plan/motorway";
 import {
   CROSSINGS,
@@ -11,7 +11,6 @@ import {
   ROUNDABOUTS,
 } from "../plan/roads";
 import type { Road } from "../plan/types";
-import type { Chance } from "./chance";
 import type { Names } from "./names";
 import { growStreets, type Ground } from "./streets";
 
@@ -48,15 +47,29 @@ function outsideRoundabouts(road: Road): Road[] {
   return parts.filter((line) => line.length > 1).map((line) => ({ ...road, line }));
 }
 
-/** Cuts each loose end back to the last junction, or to a short cul-de-sac. */
-function trim(line: Line, junctions: Set<Point>, character: Character, chance: Chance): Line {
-  const kept = (loose: number): number =>
-    loose >= SHORTEST_DEAD_END_VERTICES && chance.happens(character.deadEndShare)
-      ? Math.min(loose, LONGEST_DEAD_END_VERTICES)
-      : 0;
-  const first = line.findIndex((point) => junctions.has(point));
-  const last = line.findLastIndex((point) => junctions.has(point));
-  return line.slice(first - kept(first), last + 1 + kept(line.length - 1 - last));
+/**
+ * Cuts each loose end back to the last junction, or to a short cul-de-sac. Later streets go first,
+ * since removing one can leave the street that it grew from with a loose end.
+ */
+function trimLooseEnds(grown: [Road, District][], { network, chance }: Ground): void {
+  const roadsAt = new Map<Point, number>();
+  const count = (line: Line, change: number): void =>
+    line.forEach((point) => roadsAt.set(point, (roadsAt.get(point) ?? 0) + change));
+  const isJunction = (point: Point): boolean => roadsAt.get(point) !== 1;
+  for (const { line } of network.roads) count(line, 1);
+
+  for (const [road, { character }] of grown.toReversed()) {
+    const kept = (loose: number): number =>
+      loose >= SHORTEST_DEAD_END_VERTICES && chance.happens(character.deadEndShare)
+        ? Math.min(loose, LONGEST_DEAD_END_VERTICES)
+        : 0;
+    const { line } = road;
+    const [first, last] = [line.findIndex(isJunction), line.findLastIndex(isJunction)];
+    const trimmed = line.slice(first - kept(first), last + 1 + kept(line.length - 1 - last));
+    road.line = first >= 0 && trimmed.length > 1 ? trimmed : [];
+    count(line, -1);
+    count(road.line, 1);
+  }
 }
 
 /** Lays the planned roads, grows the streets between them, then trims and names those. */
@@ -71,13 +84,12 @@ export function layOutRoads(ground: Ground, names: Names): Layout {
     ...growStreets(ground, (district) => district !== COUNTRYSIDE),
     ...growStreets(ground, (district) => district === COUNTRYSIDE),
   ];
+  trimLooseEnds(grown, ground);
 
   const onPlannedRoad = new Set(planned.flatMap(({ line }) => line));
   const streets = planned.flatMap(outsideRoundabouts);
-  for (const [road, { character }] of grown) {
-    const line = trim(road.line, network.junctions, character, chance);
-    if (line.length < 2) continue;
-    const tags = { ...road.tags };
+  for (const [{ line, tags }, { character }] of grown) {
+    if (line.length === 0) continue;
     if (character.suffixes.length > 0) tags.name = names.endingIn(character.suffixes);
     // A one-way street runs from one main road to another, so it can trap nobody.
     const runsThrough = onPlannedRoad.has(line[0]) && onPlannedRoad.has(endOf(line));

@@ -1,6 +1,6 @@
 import { LineIndex } from "../geometry/lineIndex";
-import { segmentsOf } from "../geometry/lines";
-import { angleTo, type Point } from "../geometry/points";
+import { segmentsOf, smooth } from "../geometry/lines";
+import { angleTo, between, type Point } from "../geometry/points";
 import { close, signedArea, type Ring } from "../geometry/shapes";
 import { onGrid } from "../plan/roads";
 import { SITES } from "../plan/sites";
@@ -12,10 +12,10 @@ import type { Ground } from "./streets";
 const SQUARES: Record<string, Point> = {
   "Jubilee Gardens": onGrid(130, 130),
   "Bandstand Green": [-120, 20],
-  "Library Gardens": [1560, -200],
+  "Library Gardens": [1550, -280],
   "Founders' Park": onGrid(660, -200),
 };
-const PARK_SHARE = 0.075;
+const PARK_SHARE = 0.05;
 const SMALLEST_PARK_SQUARE_METERS = 6000;
 const LARGEST_PARK_SQUARE_METERS = 60_000;
 
@@ -53,6 +53,18 @@ function blocksOf(streets: Road[]): Ring[] {
     .filter((corners) => new Set(corners).size === corners.length)
     .map(close)
     .filter((ring) => signedArea(ring) > 0);
+}
+
+/** Two paths that cross a park from street to street and meet in its middle. */
+export function pathsAcross({ ring }: Area): Road[] {
+  const corners = ring.slice(1);
+  const middle = corners.reduce((mean, point, index) => between(mean, point, 1 / (index + 1)));
+  const outline = LineIndex.of([ring], (line) => line);
+  const gate = (quarter: number): Point => corners[Math.floor((quarter * corners.length) / 4)];
+  return [0, 1]
+    .map((quarter) => smooth([gate(quarter), middle, gate(quarter + 2)]))
+    .filter((line) => line.slice(1, -1).every((point) => outline.around(point).size > 0))
+    .map((line) => ({ line, tags: { highway: "footway" } }));
 }
 
 /** Turns some whole blocks into parks. */

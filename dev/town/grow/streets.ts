@@ -30,10 +30,10 @@ function runsAlong({ segment }: Hit<Road>, angle: number): boolean {
 }
 
 function hasRoom({ network, reserved }: Ground, { point, angle }: Pose, meters: number): boolean {
-  if (!isOnMap(point) || reserved.covers(point, CLEARANCE_METERS)) return false;
-  return !network.index
+  const isCrowded = network.index
     .across(step(point, angle + QUARTER_TURN, meters), step(point, angle - QUARTER_TURN, meters))
     .some((hit) => hasFrontage(hit.segment.owner) && runsAlong(hit, angle));
+  return !isCrowded && isOnMap(point) && !reserved.covers(point, CLEARANCE_METERS);
 }
 
 /** Ends a block at the road ahead, leaning it over to meet a junction that is close by. */
@@ -64,8 +64,8 @@ function trace(ground: Ground, start: Pose, district: District): Line {
       step(point, angle, LOOK_AHEAD_METERS),
     );
     if (hit) {
-      const canJoin = block.length > 0 && !runsAlong(hit, angle) && !reserved.covers(hit.point, 4);
-      if (!canJoin || !hasFrontage(hit.segment.owner)) break;
+      const canJoin = block.length > 0 && hasFrontage(hit.segment.owner) && !runsAlong(hit, angle);
+      if (!canJoin || reserved.crosses([point, hit.point])) break;
       line.push(...meet(network, block, hit));
       block = [];
       point = endOf(line);

@@ -1,7 +1,7 @@
 import { LineIndex } from "../geometry/lineIndex";
 import { segmentsOf } from "../geometry/lines";
 import { between, type Point } from "../geometry/points";
-import { RIVER_BANKS } from "../plan/terrain";
+import { indexWater } from "../plan/terrain";
 import type { Road } from "../plan/types";
 import type { Layout } from "./layout";
 
@@ -26,16 +26,16 @@ function split(
 
 /** The roads as a mapper would draw them: one way for each stretch with its own tags. */
 export function waysOf({ streets, flyovers, crossings }: Layout, junctions: Set<Point>): Road[] {
-  const river = LineIndex.of([RIVER_BANKS], (ring) => ring);
+  const water = indexWater();
   const below = LineIndex.of(streets, ({ line }) => line);
-  const isOverRiver = (point: Point): boolean => river.covers(point, ABUTMENT_METERS);
+  const isOverWater = (point: Point): boolean => water.covers(point, ABUTMENT_METERS);
   const isOverAnything = (point: Point): boolean =>
-    isOverRiver(point) || below.near(point, 2 * ABUTMENT_METERS).length > 0;
+    isOverWater(point) || below.near(point, 2 * ABUTMENT_METERS).length > 0;
 
   return [
     // Turn lanes describe the junction at the end of their way.
     ...streets.flatMap((road) =>
-      split(road, isOverRiver, (point) => "lanes" in road.tags && junctions.has(point)),
+      split(road, isOverWater, (point) => "lanes" in road.tags && junctions.has(point)),
     ),
     ...flyovers.flatMap((road) =>
       road.tags.highway === "motorway_link" ? road : split(road, isOverAnything),

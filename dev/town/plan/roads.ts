@@ -16,6 +16,7 @@ export function onGrid(downMeters: number, leftMeters: number): Point {
 export const ROUNDABOUT_RADIUS_METERS = 26;
 export const ROUNDABOUTS = {
   "Founders' Circus": onGrid(950, 0),
+  "College Circus": onGrid(985, 345),
   "Orchard Cross": [1900, -1250],
   "Beacon Circle": [10, 1720],
   "Millbrook Cross": [2250, 1450],
@@ -23,6 +24,7 @@ export const ROUNDABOUTS = {
 
 const {
   "Founders' Circus": founders,
+  "College Circus": collegeCircus,
   "Orchard Cross": orchardCross,
   "Beacon Circle": beaconCircle,
   "Millbrook Cross": millbrookCross,
@@ -49,7 +51,7 @@ export const BROADWAY = curve`
 export const CASTLE_STREET = curve`
   ${endOf(BROADWAY)} 545,560 490,720 560,900 520,1100 600,1350 580,1730`;
 export const LANTERN_BOULEVARD = curve`
-  -310,-1155 60,-1210 420,-1020 ${founders} 1130,-110 1310,300 1345,640 ${southPortal}`;
+  -310,-1155 60,-1210 420,-1020 ${founders} ${collegeCircus} 1190,10 1310,300 1345,640 ${southPortal}`;
 export const TUNNEL = curve`${southPortal} 1190,1260 ${northPortal}`;
 const NORTHGATE = curve`${northPortal} 800,1670 580,1730 ${beaconCircle}`;
 export const ORCHARD_WAY = curve`
@@ -59,12 +61,12 @@ export const VINEYARD_ROAD = curve`
   ${founders} 1300,-900 ${orchardCross} 2550,-1600 3150,-2000 3800,-2500 4700,-2900 5600,-3500
   6900,-3600 8000,-2900 8600,-1900`;
 export const COLLEGE_ROAD = curve`
-  ${on(LANTERN_BOULEVARD, 1010, -275)} 1300,-420 1700,-470 2050,-560 2330,-600`;
+  ${collegeCircus} 1300,-420 1700,-470 2050,-560 2330,-600`;
 export const LIBRARY_STREET = curve`
   ${on(VINEYARD_ROAD, 1440, -985)} 1520,-750 1570,-450 1620,-100 ${on(SOUTH_QUAY, 1700, 475)}`;
 const MARKET_AVENUE = curve`
-  ${on(SOUTH_QUAY, 250, 322)} ${onGrid(150, 345)} ${onGrid(400, 345)} ${onGrid(700, 345)}
-  ${on(LANTERN_BOULEVARD, ...onGrid(985, 345))}`;
+  ${on(SOUTH_QUAY, ...onGrid(-45, 375))} ${onGrid(130, 348)} ${onGrid(400, 345)}
+  ${collegeCircus}`;
 export const LARKWELL_ROAD = curve`
   ${on(LANTERN_BOULEVARD, 1335, 800)} 1600,930 1800,1330 ${millbrookCross} 3000,1750 3800,2300
   4700,2450 5600,2300 6500,2750 7400,2900 8100,2650 8900,2900`;
@@ -110,12 +112,12 @@ const FOUR_LANES: Tags = {
 };
 
 const poolWalk = close(offset(HERON_POOL, -24).slice(1, -1));
-const seawall = offset(stretch(COAST, [-400, 1820], [-540, 480]), 34);
+const seawall = offset(stretch(COAST, [-450, 1790], [-540, 460]), 30);
 const promenade = offset(stretch(MARINE_PARADE, [-205, 10], [-310, -1155]), -22);
 
 /** The roads that the town's streets grow from. They join wherever they meet. */
 export const MAIN_ROADS: Road[] = [
-  road("primary", 50, "High Street", HIGH_STREET, FOUR_LANES),
+  road("primary", 30, "High Street", HIGH_STREET, FOUR_LANES),
   bridged(
     road("primary", 50, "Lantern Boulevard", LANTERN_BOULEVARD, FOUR_LANES),
     "Lantern Bridge",
@@ -126,17 +128,17 @@ export const MAIN_ROADS: Road[] = [
     toll: "yes",
   }),
   road("secondary", 40, "Marine Parade", MARINE_PARADE),
-  bridged(road("secondary", 40, "Broadway", BROADWAY, FOUR_LANES), "Market Bridge"),
+  bridged(road("secondary", 50, "Broadway", BROADWAY, FOUR_LANES), "Market Bridge"),
+  road("secondary", 50, "Market Avenue", MARKET_AVENUE),
   road("secondary", 50, "College Road", COLLEGE_ROAD),
   road("secondary", 60, "Larkwell Road", LARKWELL_ROAD),
   road("secondary", 80, "Valley Road", VALLEY_ROAD),
   road("secondary", 70, "South Coast Road", SOUTH_COAST_ROAD),
   road("secondary", 70, "North Coast Road", NORTH_COAST_ROAD),
-  road("tertiary", 40, "South Quay", SOUTH_QUAY),
+  road("tertiary", 50, "South Quay", SOUTH_QUAY),
   road("tertiary", 40, "North Quay", NORTH_QUAY),
   bridged(road("tertiary", 40, "Park Lane", PARK_LANE), "Old Bridge"),
   road("tertiary", 30, "Castle Street", CASTLE_STREET),
-  road("tertiary", 30, "Market Avenue", MARKET_AVENUE),
   road("tertiary", 70, "Salters Road", SALTERS_ROAD),
   road("tertiary", 70, "Drovers Road", DROVERS_ROAD),
   road(
@@ -186,17 +188,24 @@ export const MAIN_ROADS: Road[] = [
   path("cycleway", "Seawall Trail", [
     ...curve`${on(PARK_LANE, 30, 1600)} -170,1690 ${seawall[0]}`,
     ...seawall.slice(1, -1),
-    ...curve`${endOf(seawall)} -400,420 -270,415 -110,485 85,520`,
+    ...curve`${endOf(seawall)} -410,412 -270,415 -110,485 85,520`,
   ]),
   path("footway", "Heron Walk", poolWalk),
-  path("footway", "Fern Path", curve`${on(PARK_LANE, 60, 640)} -30,660 ${on(poolWalk, -100, 700)}`),
-  path("footway", "Otter Path", curve`-270,415 -300,520 -250,610 ${on(poolWalk, -270, 700)}`),
+  path("footway", "Fern Path", curve`${on(PARK_LANE, 60, 640)} 10,655 ${on(poolWalk, -40, 650)}`),
+  path("footway", "Otter Path", curve`-270,415 -320,500 -310,570 ${on(poolWalk, -320, 620)}`),
   path(
     "footway",
     "Beacon Path",
-    curve`${on(poolWalk, -490, 880)} -680,980 -880,1010 ${on(seawall, -1170, 1120)}`,
+    curve`${on(poolWalk, -480, 800)} -680,980 -880,1010 ${on(seawall, -1170, 1120)}`,
   ),
   path("footway", "Squirrel Path", curve`${on(poolWalk, -260, 970)} -300,1180 -190,1420 -170,1690`),
+  path("footway", "Halfmoon Pier", curve`${BROADWAY[0]} -300,-505`),
+  path(
+    "path",
+    "Mere Trail",
+    curve`${on(DROVERS_ROAD, 4700, -1950)} 5300,-2100 5750,-2350 6400,-2400 6900,-1900 7500,-1650 ${on(VALLEY_ROAD, 8480, -1300)}`,
+  ),
+  path("path", "Tarn Trail", curve`1100,3200 1700,3450 2300,3400 2800,3650 3500,3500 4400,3300`),
   path("steps", "Castle Steps", CASTLE_STEPS),
   path("footway", "Castle Walk", curve`${endOf(CASTLE_STEPS)} 1090,1190 1150,1205`),
   bridged(

@@ -1,5 +1,6 @@
 import { rulerAt, toLatLng, type LatLng, type LngLat } from "@elseway/shared";
-import { curve, endOf, offset, stretch } from "../geometry/lines";
+import { LineIndex } from "../geometry/lineIndex";
+import { curve, endOf, offset, on, roughen, stretch, type Line } from "../geometry/lines";
 import type { Point } from "../geometry/points";
 import { close, patch, ribbon } from "../geometry/shapes";
 import type { Area } from "./types";
@@ -21,29 +22,76 @@ export function isOnMap([x, y]: Point): boolean {
 }
 
 /** From north to south, since a coastline keeps the land on its left. */
-export const COAST = curve`
-  480,5100 400,4600 180,4150 150,3700 20,3250 -170,2950 -110,2550 -170,2150 -400,1820 -720,1640
-  -900,1420 -1120,1330 -1210,1120 -1090,950 -1050,780 -850,690 -720,540 -540,480 -440,370 -400,230
-  -385,90 -300,-40 -205,-200 -150,-400 -160,-620 -240,-860 -390,-1090 -590,-1270 -790,-1380
-  -860,-1560 -740,-1720 -690,-1980 -650,-2400 -720,-2900 -900,-3350 -1060,-3600 -960,-3950
-  -980,-4500 -1100,-5100`;
+export const COAST = [
+  ...roughen(curve`480,5100 400,4600 180,4150 150,3700 20,3250 -170,2970`, 16),
+  ...curve`-170,2950 -110,2550 -170,2150 -385,1835`,
+  ...roughen(
+    curve`-400,1820 -720,1640 -900,1420 -1120,1330 -1210,1120 -1090,950 -1050,780 -850,690 -720,540 -555,470`,
+    9,
+  ),
+  ...curve`
+    -540,460 -440,385 -330,350 -270,280 -335,170 -355,70 -295,-50 -205,-210 -158,-400 -168,-620
+    -245,-860 -395,-1090 -590,-1270 -790,-1380 -860,-1560 -740,-1720 -690,-1980 -650,-2400 -720,-2900
+    -900,-3350 -1050,-3585`,
+  ...roughen(curve`-1060,-3600 -960,-3950 -980,-4500 -1100,-5100`, 16),
+];
 
-export const SEA = close([...COAST, [-9000, endOf(COAST)[1]], [-9000, COAST[0][1]]]);
+const SEA = close([...COAST, [-9000, endOf(COAST)[1]], [-9000, COAST[0][1]]]);
 
-export const ISLAND = curve`
-  -1900,-900 -1960,-640 -2140,-520 -2260,-330 -2480,-300 -2600,-480 -2790,-640 -2760,-900
-  -2580,-1060 -2480,-1270 -2220,-1260 -2040,-1090 -1900,-900`;
+export const ISLAND = roughen(
+  curve`
+    -1900,-900 -1960,-640 -2140,-520 -2260,-330 -2480,-300 -2600,-480 -2790,-640 -2760,-900
+    -2580,-1060 -2480,-1270 -2220,-1260 -2040,-1090 -1900,-900`,
+  10,
+);
 
 /** From the mouth upstream. */
 export const RIVER = curve`
-  -500,195 -300,270 -60,400 200,420 450,335 750,330 1050,520 1400,640 1800,520 2200,300 2700,380
+  -480,170 -300,270 -60,400 200,420 450,335 750,330 1050,520 1400,640 1800,520 2200,300 2700,380
   3100,750 3600,930 4000,700 4450,620 4800,900 5250,930 5650,1380 6200,1330 6700,1600 7150,1420
   7550,1130 8000,1330 8500,1320 8900,1700 9450,1760 9900,2100 10600,2080`;
 
-export const RIVER_BANKS = ribbon(
+const RIVER_BANKS = ribbon(
   RIVER,
   (share) => 28 + 58 * Math.exp(-share * 3.5) + 130 * Math.exp(-share * 55),
 );
+
+/** A new index of the sea and the river. */
+export function indexWater(): LineIndex<unknown> {
+  const water = new LineIndex<unknown>();
+  water.add(RIVER_BANKS, "river");
+  water.add(SEA, "sea");
+  // A second ring of the same owner is a hole in the first.
+  water.add(ISLAND, "sea");
+  return water;
+}
+
+/** Each runs downstream. */
+export const BROOKS: Record<string, Line> = {
+  "Kingsholt Beck": roughen(
+    curve`2450,3800 3100,3200 3250,2500 3550,1700 ${on(RIVER, 3450, 900)}`,
+    22,
+  ),
+  "Hartley Brook": roughen(curve`6000,3700 6150,3000 6500,2350 ${on(RIVER, 6650, 1600)}`, 22),
+  "Raven Brook": roughen(
+    curve`6200,-1700 6450,-900 6150,-400 6250,500 ${on(RIVER, 6100, 1330)}`,
+    22,
+  ),
+  "Starling Brook": roughen(
+    curve`9400,-3200 9700,-2000 9250,-800 9150,600 ${on(RIVER, 8750, 1550)}`,
+    22,
+  ),
+};
+
+function park(name: string, corners: Line): Area {
+  return { ring: close(corners), tags: { leisure: "park", name } };
+}
+
+/** A strip of park from the middle of the river to the quay, which is to its left if positive. */
+function riverside(name: string, from: Point, to: Point, meters: number): Area {
+  const reach = stretch(RIVER, from, to);
+  return park(name, [...offset(reach, meters / 3), ...offset(reach, meters).toReversed()]);
+}
 
 function beach(name: string, from: Point, to: Point, widthMeters: number): Area {
   const shore = stretch(COAST, from, to);
@@ -60,12 +108,12 @@ function lake(name: string, centre: Point, radiusMeters: number): Area {
 }
 
 export const HERON_POOL = curve`
-  -90,760 -130,880 -260,950 -420,930 -480,830 -390,760 -290,730 -190,680 -90,760`;
+  -70,650 -100,780 -230,860 -400,850 -470,750 -390,670 -280,640 -170,575 -70,650`;
 
 const HEADLAND = close([
-  ...offset(stretch(COAST, [-400, 1820], [-540, 480]), 14),
-  ...curve`-420,385 -280,385 -120,455 60,500`,
-  ...curve`65,540 22,800 72,1200 -10,1640`,
+  ...stretch(COAST, [-400, 1820], [-270, 290]),
+  ...curve`-240,310 -100,420 85,450`,
+  ...curve`78,520 33,800 78,1200 0,1640`,
 ]);
 
 /** Land and water that streets and buildings keep out of. */
@@ -73,12 +121,21 @@ export const NATURE: Area[] = [
   { ring: RIVER_BANKS, tags: { natural: "water", water: "river" } },
   { ring: HEADLAND, tags: { natural: "wood", name: "Beacon Woods" } },
   { ring: HERON_POOL, tags: { natural: "water", water: "lake", name: "Heron Pool" } },
-  beach("Halfmoon Beach", [-385, 90], [-790, -1380], 62),
+  beach("Halfmoon Beach", [-355, 90], [-790, -1380], 70),
+  park("Esplanade Gardens", [
+    ...curve`-15,322 -155,245 -245,160`,
+    ...curve`-248,150 -220,5 -124,-170 -64,-392 -76,-638 -163,-900 -322,-1147 -512,-1440`,
+    ...stretch(COAST, [-335, 170], [-700, -1330]).toReversed(),
+    [-300, 250],
+    [-60, 390],
+  ]),
+  riverside("South Bank Gardens", [-60, 400], [2700, 380], -72),
+  riverside("Willow Walk", [90, 425], [2700, 380], 72),
   beach("Long Sands", [-690, -1980], [-1060, -3600], 85),
   beach("Smugglers' Cove", [-170, 2950], [-400, 1820], 60),
   wood("Castle Hill", [1180, 1230], 235),
   wood("Foxglove Copse", [820, -1560], 190),
-  wood("Gull Wood", [-2470, -560], 130),
+  wood("Gull Wood", [-2430, -560], 170),
   wood("Kingsholt Forest", [2300, 3750], 950),
   wood("Badger Wood", [3550, 100], 380),
   wood("Whistling Pines", [150, -4150], 520),
