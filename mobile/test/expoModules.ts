@@ -1,3 +1,5 @@
+import { settle } from "./settle";
+
 /**
  * Stand-ins for the Expo modules behind location and audio, written from their Swift and Kotlin
  * sources. Use one with `jest.mock(name, () => jest.requireActual(thisFile).theModule)`.
@@ -27,11 +29,6 @@ export const phone = freshPhone();
 export function resetPhone() {
   Object.assign(phone, freshPhone());
   jest.clearAllMocks();
-}
-
-/** Lets pending promises run, with no timer. */
-export async function settle() {
-  for (let turn = 0; turn < 200; turn++) await Promise.resolve();
 }
 
 const isAndroid = () => process.env.EXPO_OS === "android";

@@ -3,9 +3,9 @@ import {
   musicIsLowered,
   phone,
   resetPhone,
-  settle,
   speech as engine,
 } from "../../../../test/expoModules";
+import { settle } from "../../../../test/settle";
 import { createDucking } from "../ducking";
 import { createSounds } from "../sounds";
 import { createSpeech } from "../speech";

@@ -1,7 +1,8 @@
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { createEmitter } from "@/lib/emitter";
-import { phone, resetPhone, settle, wakeTasks } from "../../../../test/expoModules";
+import { phone, resetPhone, wakeTasks } from "../../../../test/expoModules";
+import { settle } from "../../../../test/settle";
 import { createLocation } from "../location";
 
 jest.mock(

@@ -3,7 +3,7 @@ import { setAlternateAppIcon } from "expo-alternate-app-icons";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import { createEmitter } from "@/lib/emitter";
-import { settle } from "../../../../test/expoModules";
+import { settle } from "../../../../test/settle";
 import { createAppIcons } from "../appIcons";
 import { createCrashReports } from "../crashReports";
 import { createWakeLock } from "../wakeLock";
