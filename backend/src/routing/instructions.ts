@@ -31,12 +31,12 @@ type Words = (string | false | undefined)[];
 
 /** Where the move leads: "onto the M4 toward Cardiff", "to stay on High Street", or nothing. */
 function leadsTo({ action, road, fromRoad, way, signpost, nextRoad }: Move): string {
-  const followsSigns = action === "on-ramp" || action === "off-ramp" || action === "fork";
-  const target = (followsSigns && signpost.roadNumber) || road;
+  const isRamp = action === "on-ramp" || action === "off-ramp";
+  const target = ((isRamp || action === "fork") && signpost.roadNumber) || road;
   const toward =
     signpost.places.find((place) => place !== target && place !== fromRoad) ??
     (target ? "" : (signpost.roadNumber ?? nextRoad));
-  const stays = target === fromRoad && action !== "merge";
+  const stays = target === fromRoad && !isRamp && action !== "merge";
   return phrase([
     target ? `${stays ? "to stay on" : "onto"} ${inSentence(target)}` : way && ONTO_WAY[way],
     toward && `toward ${inSentence(toward)}`,
@@ -61,6 +61,12 @@ function turnWords(move: Move, mode: TravelMode): Words {
     return ["cross the road and continue", road ? `on ${inSentence(road)}` : "straight"];
   }
   return ["cross the road and", turn, way !== "crossing" && leadsTo(move)];
+}
+
+function ferryWords(name: string): Words {
+  // Many ferries are named by a list of their stops, which is for the card and not for the voice.
+  if (/ [-–—] /.test(name)) return ["take the ferry"];
+  return ["take the", name.replace(/^the /i, ""), !/\bferry\b/i.test(name) && "ferry"];
 }
 
 function wordsFor(move: Move, mode: TravelMode, bearing: number): Words {
@@ -100,7 +106,7 @@ function wordsFor(move: Move, mode: TravelMode, bearing: number): Words {
     case "leave-roundabout":
       return ["leave the roundabout", leadsTo({ ...move, fromRoad: "" })];
     case "board-ferry":
-      return ["take the", road.replace(/^the /i, ""), !/\bferry\b/i.test(road) && "ferry"];
+      return ferryWords(road);
     case "leave-ferry":
       return ["leave the ferry and", ...setOff];
     case "stairs":

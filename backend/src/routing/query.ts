@@ -14,6 +14,11 @@ export const COSTINGS: Record<TravelMode, string> = {
   walk: "pedestrian",
 };
 
+export const DRIVING_DETAILS = {
+  turn_lanes: true,
+  filters: { action: "include", attributes: ["shape_attributes.speed_limit"] },
+};
+
 export type Avoidable = "toll" | "motorway";
 
 /** One way of putting a request to Valhalla. */
@@ -47,11 +52,7 @@ function drivingOptions({ avoidTolls, avoidHighways }: RouteRequest, { excluded 
     ...(avoidTolls && !excludeTolls && { use_tolls: 0 }),
     ...(avoidHighways && !excludeHighways && { use_highways: 0 }),
   };
-  return {
-    costing_options: { auto },
-    turn_lanes: true,
-    filters: { action: "include", attributes: ["shape_attributes.speed_limit"] },
-  };
+  return { costing_options: { auto }, ...DRIVING_DETAILS };
 }
 
 export function routeQuery(request: RouteRequest, attempt: Attempt): Query {
