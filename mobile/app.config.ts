@@ -4,10 +4,8 @@ import type { ExpoConfig } from "expo/config";
 import { withBackgroundModes } from "./plugins/withBackgroundModes";
 import { withCarScreen } from "./plugins/withCarScreen";
 import { withNoBackups } from "./plugins/withNoBackups";
-import { APP_ICONS, BRAND_ICON } from "./src/data/appIcons";
+import { APP_ICONS, BRAND_BACKGROUND, BRAND_ICON } from "./src/data/appIcons";
 import { alternateIconName } from "./src/services/device/alternateIconName";
-
-const BRAND_BACKGROUND = "#14103A";
 
 const WHILE_IN_USE =
   "Elseway uses your location to show where you are and to guide you along a route.";

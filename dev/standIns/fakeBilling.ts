@@ -41,11 +41,18 @@ export function createFakeBilling(
     expired: () => bought("monthly", -1),
   };
   const store = createStore<FakeStoreState>()(
-    persist((): FakeStoreState => ({ purchase: accounts.monthly(), restorable: false, behaviour: "works" }), {
-      name: "elseway-dev.store",
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
+    persist(
+      (): FakeStoreState => ({
+        purchase: accounts.monthly(),
+        restorable: false,
+        behaviour: "works",
+      }),
+      {
+        name: "elseway-dev.store",
+        storage: createJSONStorage(() => storage),
+        skipHydration: true,
+      },
+    ),
   );
   const loaded = store.persist.rehydrate();
 

@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { useIsFocused, usePathname } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSize } from "@/hooks/useSize";
@@ -43,6 +43,8 @@ export function MapScreen({
 }: MapScreenProps): ReactNode {
   const { width, height, insets, landscape } = useViewport();
   const focused = useIsFocused();
+  // The World Picker takes the lower cards' place over this map.
+  const yielded = usePathname() === "/worlds" && styles.hidden;
   const [topSize, measureTop] = useSize();
   const [panelSize, measurePanel] = useSize();
 
@@ -76,7 +78,7 @@ export function MapScreen({
         {banner}
         <StorageBanner />
       </View>
-      <View style={[layout.overlay, styles.corners]}>
+      <View style={[layout.overlay, styles.corners, yielded]}>
         <View style={[layout.overlay, layout.stack]}>
           {corner}
           <MapCredit />
@@ -111,7 +113,7 @@ export function MapScreen({
           {!landscape && overMap}
           <View
             {...measurePanel}
-            style={[styles.panel, !landscape && { maxHeight: height * PANEL_SHARE }]}
+            style={[styles.panel, yielded, !landscape && { maxHeight: height * PANEL_SHARE }]}
           >
             <Frame kind="panel" style={layout.panel}>
               {children}
@@ -137,4 +139,5 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
   },
   panel: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 });

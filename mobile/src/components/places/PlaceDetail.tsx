@@ -85,9 +85,16 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
       <ScrollView contentContainerStyle={styles.heading}>
         <Icon name={icon} size={38} />
         <View style={styles.words}>
-          <Label variant="kicker" tone="accent">
-            {[place.kind ?? label, distance].filter(Boolean).join(" · ")}
-          </Label>
+          <View style={layout.row}>
+            <Label variant="kicker" tone="accent" style={layout.fill}>
+              {place.kind ?? label}
+            </Label>
+            {distance && (
+              <Label variant="control" tone="accent">
+                {distance} away
+              </Label>
+            )}
+          </View>
           <Label role="heading" variant={place.name.length > 22 ? "headline" : "street"}>
             {place.name}
           </Label>

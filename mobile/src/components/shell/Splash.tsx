@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
+import { BRAND_BACKGROUND } from "@/data/appIcons";
 import mark from "../../../assets/brand/splash.png";
 
 /** Carries on the system's launch screen until the stored state has loaded. */
@@ -12,6 +13,11 @@ export function Splash(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: "#14103A" },
-  mark: { width: 200, height: 200 },
+  screen: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: BRAND_BACKGROUND,
+  },
+  mark: { width: 160, height: 160 },
 });

@@ -12,8 +12,8 @@ import { Icon } from "../Icon";
 import { Label } from "../Label";
 import { layout } from "../layout";
 
-/** Leaves room for the spoken arrival and the world's arrival sound. */
-const REWARD_SOUND_DELAY_MS = 2600;
+/** Leaves room for the world's arrival sound, which follows the speech. */
+const REWARD_SOUND_DELAY_MS = 1800;
 
 function useCount(target: number, animated: boolean): number {
   const [share, setShare] = useState(0);

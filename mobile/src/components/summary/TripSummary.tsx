@@ -5,11 +5,13 @@ import { MODE_LABELS, TRIP_STATE_LABELS } from "@/data/wording";
 import { usePlace, usePlaceCamera } from "@/hooks/usePlaces";
 import { useRuntime, useSelect } from "@/hooks/useRuntime";
 import { useUnits } from "@/hooks/useUnits";
+import { compassPointOf } from "@/lib/guidance/wording";
 import { defaultLabel } from "@/lib/labels";
 import type { Trip } from "@/lib/records";
-import { distanceOf, durationOf } from "@/lib/units";
+import { distanceOf, durationOf, formatDistance } from "@/lib/units";
 import { space } from "@/theme";
 import { ActionButton } from "../ActionButton";
+import { Banner } from "../Banner";
 import { Entrance } from "../Entrance";
 import { Figure } from "../Figure";
 import { Frame } from "../Frame";
@@ -42,6 +44,15 @@ function SaveDestination({ place }: { place: Place }): ReactNode {
   );
 }
 
+/** Says where the pin is when the road ends short of it. */
+function LastLegBanner(): ReactNode {
+  const leg = useSelect("guidance", ({ lastLeg }) => lastLeg);
+  const units = useUnits();
+  if (!leg) return null;
+  const way = `${formatDistance(leg.meters, units)} ${compassPointOf(leg.bearing)}`;
+  return <Banner icon="walk" text={`Your destination is ${way} of the road.`} />;
+}
+
 function Summary({
   trip,
   place,
@@ -69,7 +80,11 @@ function Summary({
   );
 
   return (
-    <MapScreen map={{ camera: usePlaceCamera(place), destination: place }} top={heading}>
+    <MapScreen
+      map={{ camera: usePlaceCamera(place), destination: place }}
+      top={heading}
+      banner={fresh && <LastLegBanner />}
+    >
       <ScrollView style={layout.bleed} contentContainerStyle={[layout.bleedContent, styles.body]}>
         <Entrance style={layout.row}>
           <Figure caption="Distance" parts={[distanceOf(trip.drivenMeters, useUnits())]} />
