@@ -3,7 +3,6 @@ import {
   decodeLine,
   encodeLine,
   toLatLng,
-  type LngLat,
   type RouteOption,
   type Step,
   type TravelMode,
