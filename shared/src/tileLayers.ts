@@ -31,7 +31,7 @@ export interface TileLayers {
   waterway: { kind: "river" | "stream" };
   /**
    * Nested polygons: the water shrunk by 8, 18, 32, 50, 75, 110, 160 and 230 m (bands 1 to 8).
-   * Zoom 12 starts at band 3, zoom 11 at 4, zoom 10 at 6 and zoom 9 at 8.
+   * Below zoom 13 the bands stay as wide on the screen as they are at 13.
    */
   depth: { band: number };
   /** Polygons from zoom 13: faces of the street network that hold buildings. */
@@ -70,8 +70,8 @@ export interface TileLayers {
   /** Points at zoom 16. */
   house_number: { number: string };
   /**
-   * Points: the feet of standing trees (from zoom 10) and houses (from zoom 11), clear of roads
-   * and further from junctions. A world draws the trees of one `layout`; houses are in both.
+   * Points from zoom 10: the feet of standing trees and houses, clear of roads and further from
+   * junctions. A world draws the trees of one `layout`; houses are in both.
    */
   scenery: {
     kind: "tree" | "house" | "shop" | "hall" | "tower" | "castle";

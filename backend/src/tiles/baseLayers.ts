@@ -2,11 +2,11 @@
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, type RoadClass } from "@elseway/shared";
 import { type SQL, sql } from "drizzle-orm";
 import type { Database } from "../db/client";
-import { sheetOf } from "../db/sheets";
 import type { Region } from "../region/region";
 import { VARIANTS } from "./scenery/chance";
 import { frameTile, type TileFrame } from "./tileFrame";
 import type { TileAddress } from "./tileGrid";
+import { selectDepthBands, selectWater } from "./waterLayers";
 
 interface Layer {
   minZoom: number;
@@ -45,8 +45,7 @@ function maxPoiRank(zoom: number): number {
 const LAYERS = {
   region: {
     minZoom: MIN_TILE_ZOOM,
-    select: (frame) => sql`
-      select ${frame.clipped(sql`extent`)} from regions where id = ${frame.regionId}`,
+    select: (frame) => sql`select ${frame.clipped(frame.mappedArea)}`,
   },
   cover: {
     minZoom: MIN_TILE_ZOOM,
@@ -55,20 +54,8 @@ const LAYERS = {
       where ${frame.reaches()} and area >= ${frame.squareMeters(12)}
       order by kind <> 'urban', area desc, osm_id`,
   },
-  water: {
-    minZoom: MIN_TILE_ZOOM,
-    select: ({ tile: { z, x, y }, ...frame }) => sql`
-      select ${frame.clipped()} from water
-      where ${frame.reaches()} and sheet = ${sheetOf(z, x, y)}
-        and area >= ${frame.squareMeters(16)}`,
-  },
-  depth: {
-    minZoom: 9,
-    select: ({ tile: { z, x, y }, ...frame }) => sql`
-      select band, ${frame.clipped()} from depth_bands
-      where ${frame.reaches()} and sheet = ${sheetOf(z, x, y)} and band >= ${firstBand(z)}
-      order by band`,
-  },
+  water: { minZoom: MIN_TILE_ZOOM, select: selectWater },
+  depth: { minZoom: MIN_TILE_ZOOM, select: selectDepthBands },
   waterway: {
     minZoom: 9,
     select: (frame) => sql`
@@ -128,7 +115,7 @@ const LAYERS = {
     minZoom: MIN_TILE_ZOOM,
     select: (frame) => sql`
       select label as name, kind, rank, ${frame.snapped()} from place_labels
-      where ${frame.reaches()} and min_zoom <= ${frame.tile.z}
+      where ${frame.reaches()} and geom && ${frame.mappedArea} and min_zoom <= ${frame.tile.z}
       order by rank`,
   },
   poi: {
@@ -153,11 +140,6 @@ const LAYERS = {
       select number, ${frame.snapped()} from house_numbers where ${frame.reaches(0)}`,
   },
 } satisfies Record<string, Layer>;
-
-/** Bands that lie within about a point of the shore would only thicken it. */
-function firstBand(zoom: number): number {
-  return { 9: 8, 10: 6, 11: 4, 12: 3 }[zoom] ?? 1;
-}
 
 function labelledClasses(zoom: number): string[] {
   return Object.entries(ROAD_LABEL_MIN_ZOOM)

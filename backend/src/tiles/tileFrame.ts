@@ -7,13 +7,16 @@ import { MARGIN_POINTS, TILE_EXTENT, TILE_POINTS, type TileAddress } from "./til
 /** The SQL that picks rows for one tile and turns their `geom` into a `shape` in its units. */
 export interface TileFrame {
   tile: TileAddress;
-  regionId: number;
+  /** The region's box. */
+  mappedArea: SQL;
+  /** The tile's box, widened by a margin. */
+  box(marginPoints: number): SQL;
   mercatorMeters(points: number): number;
   /** The ground that so many square points cover. */
   squareMeters(squarePoints: number): number;
   /** True of the region's rows whose box comes within the margin of the tile. */
   reaches(marginPoints?: number): SQL;
-  /** Simplified, cut at the margin and made valid. */
+  /** Simplified, cut at the margin and the edge of the region, and made valid. */
   clipped(geom?: SQL): SQL;
   /** For small polygons in their thousands, where making each valid would take most of the time. */
   footprint(): SQL;
@@ -34,6 +37,7 @@ export function frameTile(region: Region, tile: TileAddress): TileFrame {
   // The last zoom is stretched to show every closer one.
   const finestUnits = tile.z === MAX_TILE_ZOOM ? 1 : 2;
   const tolerance = (1.5 * finestUnits) / scale;
+  const mappedArea = sql`(select extent from regions where id = ${region.id})`;
 
   function box(marginPoints: number): SQL {
     const near = marginPoints * metersPerPoint;
@@ -52,14 +56,15 @@ export function frameTile(region: Region, tile: TileAddress): TileFrame {
 
   return {
     tile,
-    regionId: region.id,
+    mappedArea,
+    box,
     mercatorMeters: (points) => points * metersPerPoint,
     squareMeters: (squarePoints) => squarePoints * groundMetersPerPoint ** 2,
     reaches: (marginPoints = MARGIN_POINTS) =>
       sql`region_id = ${region.id} and geom && ${box(marginPoints)}`,
     clipped: (geom = sql`geom`) =>
-      sql`ST_AsMVTGeom(ST_Simplify(${geom}, ${tolerance}), ${box(0)}::box2d,
-        ${TILE_EXTENT}, ${MARGIN_POINTS * UNITS_PER_POINT}) as shape`,
+      sql`ST_AsMVTGeom(ST_Simplify(ST_ClipByBox2D(${geom}, ${mappedArea}::box2d), ${tolerance}),
+        ${box(0)}::box2d, ${TILE_EXTENT}, ${MARGIN_POINTS * UNITS_PER_POINT}) as shape`,
     footprint: () => snapped(sql`ST_ForcePolygonCW(${trimmed(sql`geom`)})`, finestUnits),
     snapped,
     // "offset 0" stops the planner from computing each shape a second time for the filter.

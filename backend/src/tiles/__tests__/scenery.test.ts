@@ -176,6 +176,17 @@ describe("trees and houses", () => {
     assert.ok(footOf(house).y >= 273 && distance(footOf(house), { x: 100, y: 267 }) < 13);
   });
 
+  test("urban land gets roadside cottages only where no buildings are mapped", () => {
+    const street = road(-40, 256, 552, 256);
+    const cover = [{ fields: { kind: "urban" }, parts: EVERYWHERE }];
+    const suburb = scene(16, { cover, road: [street], building: [building(60, 282, 10)] });
+    const feet = housesOf(suburb).map(footOf);
+    assert.ok(feet.length > 12 && feet.every((foot) => distanceToRoad(foot, street) < 50));
+    assert.equal(feet.filter((foot) => distance(foot, { x: 60, y: 282 }) < 35).length, 1);
+    assert.ok(suburb.cube.filter(({ fields }) => fields.kind === "wall").length > 12);
+    assert.deepEqual(housesOf(scene(16, { road: [street] })), []);
+  });
+
   test("nothing is invented outside the mapped area", () => {
     const half = scene(14, { cover: WOOD, region: [area({}, -40, -40, 296, 592)] });
     assert.ok(half.scenery.length > 0 && half.scenery.every((tree) => footOf(tree).x < 256));

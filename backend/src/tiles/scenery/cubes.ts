@@ -60,6 +60,10 @@ function ownerOf(terrain: Terrain, left: number, top: number): number | undefine
   return owners[shares.indexOf(Math.max(...shares))] - 1;
 }
 
+function squareOf({ x, y }: Point): number {
+  return Math.floor(y / CUBE_POINTS) * CUBES_PER_SIDE + Math.floor(x / CUBE_POINTS);
+}
+
 function isClear(terrain: Terrain, middle: Point): boolean {
   const corners = squareAround(middle, CUBE_POINTS - PIXEL_POINTS).map(({ x, y }) => pixelAt(x, y));
   const centre = pixelAt(middle.x, middle.y);
@@ -92,8 +96,16 @@ function treeCubes({ fields: { variant }, parts: [[foot]] }: LayerFeature<"scene
 export function stackCubes(
   terrain: Terrain,
   buildings: readonly LayerFeature<"building">[],
+  houses: readonly LayerFeature<"scenery">[],
   trees: readonly LayerFeature<"scenery">[],
 ): Cube[] {
+  // A building too small to fill a square still gets one, where its house stands in other worlds.
+  const cottageBySquare = new Map(
+    houses.map(({ fields: { variant }, parts: [[foot]] }) => [
+      squareOf(foot),
+      { height: STEP_METERS, variant },
+    ]),
+  );
   const cubes: Cube[] = [];
   const isCrowded = new Uint8Array(PIXEL_COUNT);
   for (let row = 0; row < CUBES_PER_SIDE; row++) {
@@ -101,8 +113,10 @@ export function stackCubes(
       const middle = { x: (column + 0.5) * CUBE_POINTS, y: (row + 0.5) * CUBE_POINTS };
       if (!isClear(terrain, middle)) continue;
       const owner = ownerOf(terrain, column * CUBE_POINTS, row * CUBE_POINTS);
-      if (owner === undefined) continue;
-      const { height, variant } = buildings[owner].fields;
+      const built =
+        owner === undefined ? cottageBySquare.get(squareOf(middle)) : buildings[owner].fields;
+      if (!built) continue;
+      const { height, variant } = built;
       const ownSteps = Math.max(1, Math.min(MAX_STEPS, Math.floor(height / STEP_METERS)));
       const extraSteps = diceAt(terrain.tile, column, row)() < RAISED_SHARE ? 1 : 0;
       const steps = Math.min(ownSteps + extraSteps, maxStepsAt(terrain, middle));

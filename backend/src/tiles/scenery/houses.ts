@@ -1,18 +1,13 @@
 import type { TileLayers } from "@elseway/shared";
 import type { LayerFeature } from "../mvt";
 import { isInTile, type Point } from "../tileGrid";
+import type { Plot } from "./plots";
 import { fillDisc, PIXEL_COUNT, PIXEL_POINTS, pixelAt } from "./raster";
 import { distance } from "./shapes";
 import { canStandAt, type Terrain } from "./terrain";
 
 type Building = TileLayers["building"];
 type HouseKind = Exclude<TileLayers["scenery"]["kind"], "tree">;
-
-/** Somewhere built on: a building, or a whole block at the zooms that have no buildings. */
-export interface Plot {
-  fields: Building;
-  middle: Point;
-}
 
 /** How wide each picture is, relative to a plain house. */
 const WIDTHS: Record<HouseKind, number> = { house: 1, shop: 1, tower: 1, hall: 1.15, castle: 1.4 };

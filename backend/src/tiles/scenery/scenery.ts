@@ -2,10 +2,10 @@ import type { Feature, LayerFeature } from "../mvt";
 import type { Point, TileAddress } from "../tileGrid";
 import { layCells } from "./cells";
 import { stackCubes } from "./cubes";
-import { placeHouses, type Plot } from "./houses";
+import { placeHouses } from "./houses";
 import { placeOrnaments } from "./ornaments";
+import { plotOfBlock, plotOfBuilding, roadsidePlots } from "./plots";
 import { insetRoofs } from "./roofs";
-import { middleOf } from "./shapes";
 import { CLOSE_ZOOM } from "./spacing";
 import { type Ground, surveyTerrain } from "./terrain";
 import { plantTrees } from "./trees";
@@ -21,37 +21,35 @@ export type Scenery = {
   [Name in "scenery" | "ornament" | "cell" | "cube" | "roof"]: LayerFeature<Name>[];
 };
 
-const FIRST_TREE_ZOOM = 10;
+const FIRST_STANDING_ZOOM = 10;
 
 function pointOf({ parts }: Feature<unknown>): Point {
   return parts[0][0];
 }
 
-function plotsOf({ building, plot }: Surroundings): Plot[] {
-  return [
-    ...building.map(({ fields, parts }) => ({ fields, middle: middleOf(parts[0]) })),
-    ...plot.map((block) => ({
-      fields: { height: 0, area: 0, variant: block.fields.variant },
-      middle: pointOf(block),
-    })),
-  ];
-}
-
 /** Every invented layer of a tile. The same surroundings always give the same scenery. */
 export function makeScenery(tile: TileAddress, surroundings: Surroundings): Scenery {
-  const { building, poi, place_label: labels } = surroundings;
+  const { building, plot, poi, place_label: labels } = surroundings;
   const terrain = surveyTerrain(tile, surroundings);
+  const cell = layCells(terrain);
+  const ornament = placeOrnaments(terrain, labels.map(pointOf));
+  if (tile.z < FIRST_STANDING_ZOOM) return { scenery: [], ornament, cell, cube: [], roof: [] };
+
   const businesses = poi.filter(({ fields }) => fields.category !== "other").map(pointOf);
-  const houses = placeHouses(terrain, plotsOf(surroundings), businesses);
-  const hasTrees = tile.z >= FIRST_TREE_ZOOM;
-  const scattered = hasTrees ? plantTrees(terrain, "scatter", houses) : [];
-  const inRows = hasTrees ? plantTrees(terrain, "rows", houses) : [];
+  const plots = [
+    ...building.map(plotOfBuilding),
+    ...plot.map(plotOfBlock),
+    ...roadsidePlots(terrain),
+  ];
+  const houses = placeHouses(terrain, plots, businesses);
+  const scattered = plantTrees(terrain, "scatter", houses);
+  const inRows = plantTrees(terrain, "rows", houses);
   const isClose = tile.z >= CLOSE_ZOOM;
   return {
     scenery: [...scattered, ...inRows, ...houses],
-    ornament: placeOrnaments(terrain, labels.map(pointOf)),
-    cell: layCells(terrain),
-    cube: isClose ? stackCubes(terrain, building, inRows) : [],
+    ornament,
+    cell,
+    cube: isClose ? stackCubes(terrain, building, houses, inRows) : [],
     roof: isClose ? insetRoofs(building) : [],
   };
 }

@@ -10,6 +10,7 @@ import {
   PIXEL_COUNT,
   pixelAt,
   visitLines,
+  visitSquare,
 } from "./raster";
 import { type Spacing, spacingAt, STREET_WIDTHS } from "./spacing";
 
@@ -84,6 +85,14 @@ export function surveyTerrain(tile: TileAddress, ground: Ground): Terrain {
     }),
     toJunction: distancesTo((mark) => visitJunctions(streets, mark)),
   };
+}
+
+export function hasBuildingNear(terrain: Terrain, { x, y }: Point, reach: number): boolean {
+  let isNear = false;
+  visitSquare(x - reach, y - reach, 2 * reach, (pixel) => {
+    isNear ||= terrain.building[pixel] !== 0;
+  });
+  return isNear;
 }
 
 /** The one rule for where a tree or a house may have its foot. */

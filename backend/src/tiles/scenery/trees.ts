@@ -2,9 +2,9 @@ import type { CoverKind } from "@elseway/shared";
 import type { LayerFeature } from "../mvt";
 import { type Point, TILE_POINTS } from "../tileGrid";
 import { type Dice, diceAt, rollVariant } from "./chance";
-import { fillDisc, PIXEL_COUNT, pixelAt, visitSquare } from "./raster";
+import { fillDisc, PIXEL_COUNT, pixelAt } from "./raster";
 import { CLOSE_ZOOM } from "./spacing";
-import { canStandAt, type Terrain } from "./terrain";
+import { canStandAt, hasBuildingNear, type Terrain } from "./terrain";
 
 type Layout = "scatter" | "rows";
 
@@ -30,15 +30,6 @@ function spotInSquare(layout: Layout, row: number, roll: Dice): Point {
   return { x: 0.1 + 0.8 * roll(), y: 0.1 + 0.8 * roll() };
 }
 
-function isBesideBuilding(terrain: Terrain, { x, y }: Point): boolean {
-  let isBeside = false;
-  const reach = FROM_BUILDING_POINTS;
-  visitSquare(x - reach, y - reach, 2 * reach, (pixel) => {
-    isBeside ||= terrain.building[pixel] !== 0;
-  });
-  return isBeside;
-}
-
 /** Trees on a lattice that divides the tile evenly, so that woods run on across its edges. */
 export function plantTrees(
   terrain: Terrain,
@@ -60,7 +51,8 @@ export function plantTrees(
       const foot = { x: (column + spot.x) * square, y: (row + spot.y) * square };
       const pixel = pixelAt(foot.x, foot.y);
       if (roll() >= density[terrain.coverAt(pixel) ?? "bare"] || hasHouse[pixel]) continue;
-      if (!canStandAt(terrain, foot) || isBesideBuilding(terrain, foot)) continue;
+      if (!canStandAt(terrain, foot)) continue;
+      if (hasBuildingNear(terrain, foot, FROM_BUILDING_POINTS)) continue;
       trees.push({ fields: { kind: "tree", layout, variant: rollVariant(roll) }, parts: [[foot]] });
     }
   }
