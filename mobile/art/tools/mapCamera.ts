@@ -1,12 +1,13 @@
 import { createRequire } from "node:module";
 import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
-import { type Browser, chromium } from "@playwright/test";
+import type { Browser } from "@playwright/test";
 import type * as MapLibre from "maplibre-gl";
 import sharp from "sharp";
 import { glyphRange } from "../glyphs/ranges";
 import { type SpriteSheet, spriteSheet } from "../steps/sprites";
 import { composeStyle } from "../style/compose";
 import type { WorldArt } from "../types";
+import { launchChromium } from "./chromium";
 import { type Scene, stage } from "./scene";
 import type { View } from "./view";
 
@@ -84,10 +85,7 @@ async function shoot(browser: Browser, files: Files, view: View, scene: Scene): 
 export async function photograph(worldId: string, art: WorldArt, views: View[]): Promise<Buffer[]> {
   const style = composeStyle(worldId, art.map);
   const files = artFiles(await spriteSheet(art));
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium",
-    args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader"],
-  });
+  const browser = await launchChromium();
   try {
     const pictures: Buffer[] = [];
     for (const view of views)

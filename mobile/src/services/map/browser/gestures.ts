@@ -5,8 +5,8 @@ import type { MapViewProps } from "../types";
 export interface Gestures {
   /** Moving the camera now would cancel a drag before it has begun. */
   isPressed(): boolean;
-  /** Moves the camera without it counting as the user's doing. */
-  unasked(move: () => void): void;
+  /** Ends the user's move, such as a fling, because the scene is about to move the camera. */
+  interrupt(): void;
 }
 
 /** Tells the scene and the view when the user takes the camera, and where they leave it. */
@@ -17,7 +17,6 @@ export function watchGestures(
   onRelease: () => void,
 ): Gestures {
   let pressed = false;
-  let ownMove = false;
   let userMoving = false;
 
   function handOver(): void {
@@ -27,7 +26,7 @@ export function watchGestures(
   }
 
   function begin(): void {
-    if (ownMove || userMoving) return;
+    if (userMoving) return;
     userMoving = true;
     handOver();
     view()?.onUserMove?.();
@@ -42,7 +41,7 @@ export function watchGestures(
   map.getCanvas().addEventListener("pointerdown", () => (pressed = true));
   for (const type of ["pointerup", "pointercancel", "blur"]) window.addEventListener(type, release);
   map.on("wheel", begin);
-  map.on("movestart", begin);
+  map.on("movestart", ({ originalEvent }) => originalEvent && begin());
   map.on("move", () => userMoving && handOver());
   map.on("moveend", () => {
     if (!userMoving) return;
@@ -53,11 +52,6 @@ export function watchGestures(
 
   return {
     isPressed: () => pressed && !userMoving,
-    unasked(move) {
-      ownMove = true;
-      userMoving = false;
-      move();
-      ownMove = false;
-    },
+    interrupt: () => void (userMoving = false),
   };
 }

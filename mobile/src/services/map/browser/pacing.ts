@@ -16,6 +16,8 @@ export interface Pacer {
   /** Settles when the next frame may start. */
   nextTurn(): Promise<void>;
   isSlow(): boolean;
+  /** Software WebGL pays for every pixel, so on a dense screen it draws fewer while in motion. */
+  pixelRatio(inMotion: boolean): number;
 }
 
 const POLL_MS = 4;
@@ -23,7 +25,8 @@ const POLL_MS = 4;
 const SLOW_FRAME_MS = 60;
 const LONGEST_FRAME_MS = 3000;
 /** On a slow renderer, the share of each frame's cost that is then left free for the page. */
-const REST_SHARE = 0.5;
+const REST_SHARE = 0.3;
+const SOFTWARE_RENDERERS = /swiftshader|llvmpipe|software|basic render/i;
 
 /** Settles as soon as the condition holds, or when the time is up. */
 export async function until(holds: (waitedMs: number) => boolean, limitMs: number): Promise<void> {
@@ -40,8 +43,12 @@ export async function until(holds: (waitedMs: number) => boolean, limitMs: numbe
 /** Times each frame to its end on the renderer, and never queues frames behind a slow one. */
 export function createPacer(map: PacedMap): Pacer {
   const gl = map.getCanvas().getContext("webgl2")!;
+  const about = gl.getExtension("WEBGL_debug_renderer_info");
+  const software = about && SOFTWARE_RENDERERS.test(gl.getParameter(about.UNMASKED_RENDERER_WEBGL));
   let frameMs = 0;
   let timing: Promise<void> | null = null;
+
+  const isSlow = (): boolean => software || frameMs > SLOW_FRAME_MS;
 
   async function timeFrame(startMs: number): Promise<void> {
     const fence = gl.fenceSync(gl.SYNC_GPU_COMMANDS_COMPLETE, 0);
@@ -56,7 +63,8 @@ export function createPacer(map: PacedMap): Pacer {
   }
 
   return {
-    isSlow: () => frameMs > SLOW_FRAME_MS,
+    isSlow,
+    pixelRatio: (inMotion) => Math.min(devicePixelRatio, software && inMotion ? 1 : Infinity),
     draw() {
       const startMs = performance.now();
       map.redraw();
@@ -69,7 +77,7 @@ export function createPacer(map: PacedMap): Pacer {
       gl.disable(gl.SCISSOR_TEST);
     },
     async nextTurn() {
-      if (timing && frameMs > SLOW_FRAME_MS) {
+      if (timing && isSlow()) {
         await timing;
         await until(() => map.isMoving(), frameMs * REST_SHARE);
       }

@@ -27,6 +27,9 @@ const CHANGE_LIMIT_MS = 10_000;
 const DOWNLOAD_LIMIT_MS = 1000;
 /** How long a frame waits for its route line, so that the line and the puck move as one. */
 const OVERLAY_LIMIT_MS = { fast: 8, slow: 400 };
+const GATHER_LIMIT_MS = 400;
+/** A shorter stillness than this is only a wait for the next fix. */
+const REST_MS = 1200;
 
 function createMap(container: HTMLElement): PacedMap {
   return new PacedMap({
@@ -60,9 +63,25 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
   let outfit: Outfit | null = null;
   let adjustedFor: MapViewProps | null = null;
   let puck: PuckPose | null = null;
+  let cameraMovedMs = 0;
   /** Null while the element is hidden or has no parent. */
   let size: ViewSize | null = null;
-  const is = { styled: false, stocked: false, running: false, moving: false, stale: false };
+  const is = {
+    /** False before the style has loaded, and while the WebGL context is lost. */
+    styled: false,
+    /** Every world's files are in memory. */
+    stocked: false,
+    running: false,
+    /** The scene has more to show. */
+    moving: false,
+    /** The canvas is behind the map. */
+    stale: false,
+    /** The scene has moved the camera since the map was last at rest. */
+    inMotion: false,
+  };
+
+  const waitFor: typeof until = (holds, limitMs) =>
+    until((waitedMs) => !is.styled || holds(waitedMs), limitMs);
 
   function mirror(name: string, value: unknown): void {
     if (element.dataset[name] !== String(value)) element.dataset[name] = String(value);
@@ -82,9 +101,14 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     const { camera, overlays } = frame;
     is.moving = frame.moving;
     puck = frame.puck;
-    if (camera) gestures.unasked(() => map.jumpTo(cameraOptions(camera)));
+    if (camera) {
+      gestures.interrupt();
+      map.jumpTo(cameraOptions(camera));
+      is.inMotion = true;
+      cameraMovedMs = performance.now();
+    }
     overlays.forEach(([id, data]) => map.getSource<GeoJSONSource>(id)?.setData(data));
-    await until(
+    await waitFor(
       () => overlays.every(([id]) => map.isSourceLoaded(id)),
       OVERLAY_LIMIT_MS[pacer.isSlow() ? "slow" : "fast"],
     );
@@ -93,11 +117,16 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
   /** The old picture stays on the canvas until every tile is ready in the new world. */
   async function layOutUnseen(): Promise<void> {
     pacer.drawUnseen();
-    await until(
+    await waitFor(
       (waitedMs) => map.areTilesLoaded() || (waitedMs > DOWNLOAD_LIMIT_MS && tiles.isLoading()),
       CHANGE_LIMIT_MS,
     );
     is.stale = true;
+  }
+
+  /** Saves a slow renderer from drawing a still map once for each tile that arrives. */
+  function gatherTiles(): Promise<void> {
+    return waitFor(() => is.moving || map.isMoving() || map.areTilesLoaded(), GATHER_LIMIT_MS);
   }
 
   async function drawFrame(within: ViewSize, wanted: LoadedWorld): Promise<void> {
@@ -110,6 +139,9 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     adjustedFor = shown;
     if (is.moving && !gestures.isPressed()) await moveScene(within);
     if (worn && worn.world !== wanted) await layOutUnseen();
+    else if (pacer.isSlow()) await gatherTiles();
+    if (!is.styled) return;
+    if (needsResample()) map.setPixelRatio(pacer.pixelRatio(is.inMotion));
     if (is.stale) {
       is.stale = false;
       pacer.draw();
@@ -119,11 +151,26 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     mirror("routes", shown.routes?.length ?? 0);
   }
 
+  const isLoaded = (): boolean => is.styled && map.loaded() && map.areTilesLoaded();
+
+  const needsResample = (): boolean =>
+    map.getPixelRatio() !== pacer.pixelRatio(is.inMotion) &&
+    !gestures.isPressed() &&
+    !map.isMoving();
+
   const hasWork = (): boolean =>
     is.stale ||
+    needsResample() ||
     outfit?.world !== world ||
     adjustedFor !== view ||
     (is.moving && !gestures.isPressed());
+
+  async function comeToRest(): Promise<void> {
+    const rested = (): boolean => performance.now() - cameraMovedMs > REST_MS;
+    const coarse = map.getPixelRatio() !== pacer.pixelRatio(false);
+    if (coarse) await until(() => rested() || hasWork(), Infinity);
+    is.inMotion &&= coarse && !rested();
+  }
 
   async function run(): Promise<void> {
     mirror("idle", false);
@@ -134,11 +181,9 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
         await pacer.nextTurn();
         if (!is.styled || !size || !world) return;
         await drawFrame(size, world);
+        if (isLoaded()) await comeToRest();
       } while (hasWork());
-      mirror(
-        "idle",
-        is.stocked && world.id === view.worldId && map.loaded() && map.areTilesLoaded(),
-      );
+      mirror("idle", is.stocked && world.id === view.worldId && isLoaded());
     } finally {
       is.running = false;
     }
@@ -153,8 +198,8 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     const { clientWidth: width, clientHeight: height } = element;
     size = width > 0 && height > 0 ? { width, height } : null;
     const canvas = map.getCanvas();
-    if (size && (canvas.clientWidth !== width || canvas.clientHeight !== height)) {
-      gestures.unasked(() => map.resize());
+    if (size && is.styled && (canvas.clientWidth !== width || canvas.clientHeight !== height)) {
+      map.resize();
       // A resized canvas is blank, and the browser is about to paint it.
       if (outfit) pacer.draw();
     }
@@ -167,7 +212,7 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
   };
   map.on("style.load", () => {
     is.styled = true;
-    advance();
+    resize();
   });
   map.on("webglcontextlost", () => (is.styled = false));
   map.on("click", ({ point, lngLat }) => {

@@ -35,7 +35,7 @@ export function retryFailedTiles(
     if (sourceId !== SOURCES.streets || !tile) return console.error(error);
     failed.set(tile.tileID.canonical.key, tile.tileID.canonical);
     timer ??= setTimeout(retry, RETRY_MS);
-    // Nothing else makes the map look for a coarser tile to draw in the gap.
-    if (!map.isMoving()) map.jumpTo({});
+    // Setting this, unchanged, makes a still map look for a coarser tile to draw in the gap.
+    map.setRenderWorldCopies(map.getRenderWorldCopies());
   });
 }
