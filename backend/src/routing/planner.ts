@@ -47,17 +47,20 @@ function exclusionsFor({ mode, avoidTolls, avoidHighways }: RouteRequest): Avoid
   return choices.filter((excluded) => excluded.every((kind) => mode === "drive" && avoids[kind]));
 }
 
+/** Skipping pockets comes last: it is slow, and it moves an end from where it was asked for. */
+function attemptsFor(request: RouteRequest): Attempt[] {
+  return [false, true].flatMap((skipsPockets) =>
+    exclusionsFor(request).map((excluded) => ({ excluded, skipsPockets })),
+  );
+}
+
 async function tryRouting(
   engine: Engine,
   request: RouteRequest,
   attempt: Attempt,
 ): Promise<Course[] | RouteFailure> {
   const reply = await engine.route(routeQuery(request, attempt));
-  if (typeof reply === "string") {
-    if (attempt.skipsPockets) return "no path";
-    if (reply === "no road nearby") return reply;
-    return tryRouting(engine, request, { ...attempt, skipsPockets: true });
-  }
+  if (typeof reply === "string") return reply;
 
   const courses = reply.routes.map(courseOf);
   const startsBesideMotorway =
@@ -70,15 +73,16 @@ async function tryRouting(
 }
 
 async function findCourses(engine: Engine, request: RouteRequest): Promise<Course[]> {
-  for (const excluded of exclusionsFor(request)) {
-    const found = await tryRouting(engine, request, { excluded });
-    if (found === "no road nearby") {
+  for (const attempt of attemptsFor(request)) {
+    const { excluded, skipsPockets } = attempt;
+    const found = await tryRouting(engine, request, attempt);
+    if (found === "no road nearby" && !skipsPockets) {
       throw new Refusal(
         "outside_coverage",
         `There is no road within ${MAX_SNAP_METERS} m of the origin or the destination.`,
       );
     }
-    if (found === "no path") continue;
+    if (typeof found === "string") continue;
     // Valhalla lets a route stay on an excluded road if it starts or ends there.
     const allowed = found.filter((course) => !excluded.some((kind) => uses(course, kind)));
     if (allowed.length > 0) return allowed;

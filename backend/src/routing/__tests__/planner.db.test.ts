@@ -181,12 +181,12 @@ describe("avoiding tolls and highways", () => {
   });
 
   it("flags a toll that can't be avoided, and still keeps off the motorway", async () => {
-    const routes = await plan(at(0, 2250), at(3500, 2200), {
+    const routes = await plan(at(0, 2250), at(2900, 2200), {
       avoidTolls: true,
       avoidHighways: true,
     });
     assert.deepEqual(flags(routes), ["true false"]);
-    assertAt(routes[0], -1, at(3500, 2200));
+    assertAt(routes[0], -1, at(2900, 2200));
   });
 
   it("flags the motorway that the driver is already on", async () => {

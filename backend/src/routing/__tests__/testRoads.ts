@@ -62,13 +62,13 @@ export function testRoads(drivingSide) {
     "Causeway",
     [
       [2300, 2200],
-      [3300, 2200],
+      [2700, 2200],
     ],
     { toll: "yes" },
   );
   way("residential", "Island Road", [
-    [3300, 2200],
-    [3600, 2200],
+    [2700, 2200],
+    [3000, 2200],
   ]);
 
   const motorway = { ref: "M4", oneway: "yes", maxspeed: "70 mph", lanes: "3" };
