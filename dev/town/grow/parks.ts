@@ -12,10 +12,10 @@ import type { Ground } from "./streets";
 const SQUARES: Record<string, Point> = {
   "Jubilee Gardens": onGrid(130, 130),
   "Bandstand Green": [-120, 20],
-  "Library Gardens": [1550, -280],
+  "Library Gardens": [1580, -130],
   "Founders' Park": onGrid(660, -200),
 };
-const PARK_SHARE = 0.05;
+const PARK_SHARE = 0.07;
 const SMALLEST_PARK_SQUARE_METERS = 6000;
 const LARGEST_PARK_SQUARE_METERS = 60_000;
 

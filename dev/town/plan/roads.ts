@@ -33,26 +33,26 @@ const {
 const quayCorner: Point = [-235, 150];
 const southPortal: Point = [1310, 930];
 const northPortal: Point = [960, 1540];
-export const HARBOUR: Point = [-835, -1560];
-export const ISLAND_PIER: Point = [-1915, -900];
+const HARBOUR: Point = [-835, -1560];
+const ISLAND_PIER: Point = [-1915, -900];
 
-export const HIGH_STREET = curve`${onGrid(-190, 0)} ${CENTRE} ${founders}`;
+const HIGH_STREET = curve`${onGrid(-190, 0)} ${CENTRE} ${founders}`;
 export const MARINE_PARADE = curve`
   ${quayCorner} -205,10 -110,-165 -50,-390 -62,-640 -150,-905 -310,-1155 -500,-1450 -500,-2000`;
 export const SOUTH_QUAY = curve`
   ${quayCorner} -150,235 -20,310 190,335 430,255 770,250 1090,445 1400,560 1770,445 2170,215 2450,150`;
 const NORTH_QUAY = curve`
   85,520 230,502 470,415 730,410 1010,595 1400,720 1830,600 2200,400 2435,470`;
-export const PARK_LANE = curve`
+const PARK_LANE = curve`
   ${onGrid(-75, 0)} ${onGrid(-75, 240)} 100,335 85,520 40,800 90,1200 ${beaconCircle}`;
-export const BROADWAY = curve`
+const BROADWAY = curve`
   ${on(MARINE_PARADE, -48, -490)} ${onGrid(240, -280)} ${onGrid(240, 0)} ${onGrid(240, 400)}
   470,260 ${on(NORTH_QUAY, 510, 405)}`;
-export const CASTLE_STREET = curve`
+const CASTLE_STREET = curve`
   ${endOf(BROADWAY)} 545,560 490,720 560,900 520,1100 600,1350 580,1730`;
 export const LANTERN_BOULEVARD = curve`
   -310,-1155 60,-1210 420,-1020 ${founders} ${collegeCircus} 1190,10 1310,300 1345,640 ${southPortal}`;
-export const TUNNEL = curve`${southPortal} 1190,1260 ${northPortal}`;
+const TUNNEL = curve`${southPortal} 1190,1260 ${northPortal}`;
 const NORTHGATE = curve`${northPortal} 800,1670 580,1730 ${beaconCircle}`;
 export const ORCHARD_WAY = curve`
   -500,-2000 0,-2130 600,-2080 1350,-1800 ${orchardCross} 2330,-600 2450,150 2435,470 2400,900
@@ -60,22 +60,22 @@ export const ORCHARD_WAY = curve`
 export const VINEYARD_ROAD = curve`
   ${founders} 1300,-900 ${orchardCross} 2550,-1600 3150,-2000 3800,-2500 4700,-2900 5600,-3500
   6900,-3600 8000,-2900 8600,-1900`;
-export const COLLEGE_ROAD = curve`
+const COLLEGE_ROAD = curve`
   ${collegeCircus} 1300,-420 1700,-470 2050,-560 2330,-600`;
-export const LIBRARY_STREET = curve`
+const LIBRARY_STREET = curve`
   ${on(VINEYARD_ROAD, 1440, -985)} 1520,-750 1570,-450 1620,-100 ${on(SOUTH_QUAY, 1700, 475)}`;
 const MARKET_AVENUE = curve`
   ${on(SOUTH_QUAY, ...onGrid(-45, 375))} ${onGrid(130, 348)} ${onGrid(400, 345)}
   ${collegeCircus}`;
-export const LARKWELL_ROAD = curve`
+const LARKWELL_ROAD = curve`
   ${on(LANTERN_BOULEVARD, 1335, 800)} 1600,930 1800,1330 ${millbrookCross} 3000,1750 3800,2300
   4700,2450 5600,2300 6500,2750 7400,2900 8100,2650 8900,2900`;
 export const VALLEY_ROAD = curve`
   8600,-1900 8450,-1100 8370,-300 8300,300 8250,900 8230,1500 8500,2200 8900,2900 8950,3600
   8600,4300 8700,4990`;
-export const STARGAZER_LANE = curve`
+const STARGAZER_LANE = curve`
   8950,3600 9400,3500 9900,3550 10150,3800 9800,3980 9550,4200 9750,4450 10100,4500`;
-export const SOUTH_COAST_ROAD = curve`
+const SOUTH_COAST_ROAD = curve`
   -500,-2000 -470,-2500 -560,-3050 -740,-3600 -720,-4300 -850,-4990`;
 const NORTH_COAST_ROAD = curve`${beaconCircle} 60,2100 210,2500 330,3200 560,3900 720,4500 800,4990`;
 export const SALTERS_ROAD = curve`
@@ -135,7 +135,7 @@ export const MAIN_ROADS: Road[] = [
   road("secondary", 80, "Valley Road", VALLEY_ROAD),
   road("secondary", 70, "South Coast Road", SOUTH_COAST_ROAD),
   road("secondary", 70, "North Coast Road", NORTH_COAST_ROAD),
-  road("tertiary", 50, "South Quay", SOUTH_QUAY),
+  road("secondary", 50, "South Quay", SOUTH_QUAY),
   road("tertiary", 40, "North Quay", NORTH_QUAY),
   bridged(road("tertiary", 40, "Park Lane", PARK_LANE), "Old Bridge"),
   road("tertiary", 30, "Castle Street", CASTLE_STREET),
@@ -161,7 +161,7 @@ export const MAIN_ROADS: Road[] = [
   ),
   road("tertiary", 30, "Ferry Road", curve`-500,-1450 -660,-1520 ${HARBOUR}`),
   road("tertiary", 30, "Island Road", ISLAND_ROAD),
-  road("residential", 30, "Library Street", LIBRARY_STREET),
+  road("tertiary", 40, "Library Street", LIBRARY_STREET),
   road("residential", 30, "Rampart Street", RAMPART_STREET),
   road(
     "residential",

@@ -53,7 +53,7 @@ const TOWN = SAMPLE_TOWN_NAME;
 
 // prettier-ignore
 export const SITES = {
-  library: site("Central Library", { amenity: "library" }, "large", "Library Street", [1640, -290]),
+  library: site("Central Library", { amenity: "library" }, "large", "Library Street", [1700, -130]),
   hospital: site(`${TOWN} General Hospital`, { amenity: "hospital" }, "vast", "Orchard Way", [2250, -900]),
   observatory: site("Larkwell Observatory", { tourism: "attraction" }, "medium", "Stargazer Lane", [10050, 4560]),
   nearCafe: site("Driftwood Coffee", CAFE, "small", "High Street", onGrid(200, 30)),
