@@ -1,10 +1,10 @@
-import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { SetupError } from "../db/errors";
 import { configuredDatabaseUrl } from "../db/url";
+import { loadEnvFile } from "../envFile";
 import { importWithProgress } from "./progress";
 import { DEFAULT_DATA_DIR } from "./region";
-import { isUrl } from "./source";
+import { sourceFromArgument } from "./source";
 
 const USAGE = `Usage: npm run region:import -- FILE_OR_URL
 
@@ -23,14 +23,14 @@ if (positionals.length !== 1 || Object.keys(values).length > 0) {
   process.exit(2);
 }
 
+loadEnvFile();
 const stop = new AbortController();
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => stop.abort());
 
 try {
   const [given] = positionals;
   const region = await importWithProgress({
-    // npm runs scripts in the project's root, and a path is meant from where it was typed.
-    source: isUrl(given) ? given : resolve(process.env.INIT_CWD ?? "", given),
+    source: sourceFromArgument(given),
     databaseUrl: configuredDatabaseUrl(),
     dataDir: process.env.DATA_DIR || DEFAULT_DATA_DIR,
     signal: stop.signal,

@@ -7,6 +7,11 @@ export function isUrl(source: string): boolean {
   return /^https?:\/\//i.test(source);
 }
 
+/** A command's argument. npm runs scripts in the project's root, wherever they were typed. */
+export function sourceFromArgument(given: string): string {
+  return isUrl(given) ? given : resolve(process.env.INIT_CWD ?? "", given);
+}
+
 /** The file's own name. A URL's query is left out, since it can hold a key. */
 export function sourceName(source: string): string {
   if (!isUrl(source)) return basename(source);
