@@ -6,7 +6,7 @@ import { OVERVIEW_SHEET, SHEET_MARGIN, SHEET_ZOOM, SHEETS_PER_SIDE } from "../..
 import { addSea, envelope } from "./sea";
 
 /** How far each band lies from the shore, in Mercator units. */
-const BAND_INSETS = [8, 18, 32, 50, 75, 110, 160, 230];
+export const BAND_INSETS = [8, 18, 32, 50, 75, 110, 160, 230];
 /** A band's outline may stray by this share of its width. */
 const BAND_TOLERANCE = 0.04;
 const OVERVIEW_TOLERANCE = 15;
