@@ -36,7 +36,7 @@ export const DEFAULT_CONTROLS: SimulatorControls = {
   tunnelsBlockSignal: true,
   noiseMeters: 0,
   useDevice: false,
-  access: { permission: "unasked", canAskAgain: true, switchedOn: true, precise: true },
+  access: { permission: "while-in-use", canAskAgain: true, switchedOn: true, precise: true },
   answer: "always",
   wrongTurn: "none",
 };

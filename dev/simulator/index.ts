@@ -41,6 +41,8 @@ export interface Simulator {
   putAt(point: LatLng): void;
   /** Where the user truly is. */
   position(): LatLng | null;
+  /** What the user is truly following, and how far along it they are. */
+  way(): Way | null;
 }
 
 function guidedWay({ trip, progress }: GuidanceState): Way | null {
@@ -155,6 +157,7 @@ export function createSimulator({ api, storage, device, seed = 1 }: SimulatorOpt
     putAt,
     takeWrongTurn,
     position: () => user?.point ?? null,
+    way: () => user?.way ?? null,
     attach(stores) {
       app = stores;
       const connected = loaded.then(() => connect(stores));

@@ -19,14 +19,18 @@ export const bookmarkSchema = z.object({
   odometer: z.object({ meters, countedMeters: meters.nullable(), mark: markSchema.nullable() }),
   lastFix: markSchema.extend({ timeMs: z.number() }).nullable(),
   spent: z.array(z.object({ stepIndex: z.int(), stage: z.int() })),
-  episode: z.object({ announced: z.boolean(), lastOffMs: z.number() }).nullable(),
-  askedAtMs: z.number().nullable(),
+  reroute: z.object({
+    episode: z.object({ announced: z.boolean(), lastOffMs: z.number() }).nullable(),
+    askedAtMs: z.number().nullable(),
+    isUndated: z.boolean(),
+  }),
 });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
 export function bookmarkOf(state: EngineState): Bookmark {
-  const { track, odometer, voice, reroute } = state;
+  const { track, odometer, voice } = state;
+  const { episode, askedAtMs, isUndated } = state.reroute;
   const motion = state.motion ?? state.trusted;
   return {
     status: track.status,
@@ -40,8 +44,7 @@ export function bookmarkOf(state: EngineState): Bookmark {
       timeMs: motion.timeMs,
     },
     spent: voice.spent,
-    episode: reroute.episode,
-    askedAtMs: reroute.askedAtMs,
+    reroute: { episode, askedAtMs, isUndated },
   };
 }
 
@@ -52,8 +55,7 @@ export function offItsRoute(bookmark: Bookmark): Bookmark {
 }
 
 export function resume(course: Course, bookmark: Bookmark): EngineState {
-  const { status, alongMeters, placedAtMs, odometer, lastFix, spent, episode, askedAtMs } =
-    bookmark;
+  const { status, alongMeters, placedAtMs, odometer, lastFix, spent, reroute } = bookmark;
   const fresh = initialState(course, placedAtMs);
   const fix = lastFix && { ...lastFix, speedMps: null, heading: null };
   return {
@@ -63,7 +65,7 @@ export function resume(course: Course, bookmark: Bookmark): EngineState {
     trusted: fix && readMotion(null, fix, course.rules),
     track: trackFrom(positionAt(alongMeters, 0, placedAtMs), status),
     odometer,
-    reroute: { ...NO_REROUTE, episode, askedAtMs },
+    reroute: { ...NO_REROUTE, ...reroute },
     voice: { ...fresh.voice, spent },
   };
 }

@@ -6,7 +6,7 @@ import { stepOnCard, type Course } from "./course";
 import type { GuidanceEvent } from "./events";
 import { admit, secondsBetween } from "./fixGate";
 import { readMotion, type Motion } from "./motion";
-import { afterArrival, afterJump, count, metersSinceMark } from "./odometer";
+import { afterArrival, afterJump, count, metersSinceMark, type Odometer } from "./odometer";
 import { positionAt } from "./position";
 import { departurePrompt, duePrompt } from "./prompts";
 import { askIfAllowed, settleRequest, watchEpisode } from "./reroute";
@@ -31,12 +31,15 @@ export function begin(course: Course, startMs: number): Transition {
   return { state, events: [{ kind: "prompt", prompt }] };
 }
 
-function locate(state: EngineState, motion: Motion, mayLeap: boolean): Track {
-  const { course, odometer, track } = state;
-  const isUnderWay =
-    hasSetOut(course, odometer.meters) ||
-    hasSetOut(course, odometer.meters + metersSinceMark(odometer, motion));
-  const limitMeters = isUnderWay ? Infinity : limitBeforeSettingOut(course, track);
+/** A move that is not counted yet is enough, or a gap just after Start would shut off the end. */
+function isUnderWay(course: Course, odometer: Odometer, motion: Motion): boolean {
+  return hasSetOut(course, odometer.meters + metersSinceMark(odometer, motion));
+}
+
+function locate({ course, odometer, track }: EngineState, motion: Motion, mayLeap: boolean): Track {
+  const limitMeters = isUnderWay(course, odometer, motion)
+    ? Infinity
+    : limitBeforeSettingOut(course, track);
   return follow(track, motion, course, { limitMeters, mayLeap });
 }
 
@@ -52,8 +55,8 @@ function observe(before: EngineState, fix: Fix, { online }: Conditions): Transit
   const track = locate(before, motion, !online || before.reroute.failure !== null);
   const odometer = count(before.odometer, before.track, track, motion);
 
-  if (hasSetOut(course, odometer.meters) && isArriving(course, track, before.motion, motion)) {
-    const final = afterArrival(odometer, course.line.lengthMeters);
+  if (isUnderWay(course, odometer, motion) && isArriving(course, track, before.motion, motion)) {
+    const final = afterArrival(odometer, course.line.lengthMeters, motion);
     return {
       state: { ...before, motion, track, odometer: final, arrived: true },
       events: [{ kind: "arrived", lastLeg: lastLegOf(course, motion) }],
@@ -78,12 +81,13 @@ function observe(before: EngineState, fix: Fix, { online }: Conditions): Transit
 }
 
 /** Decides what to ask for and what to say, now that the position is up to date. */
-function respond(state: EngineState, { online }: Conditions): Transition {
+function respond(state: EngineState, { online }: Conditions, isFresh: boolean): Transition {
   const { course, track, motion, trusted } = state;
   if (!motion || !trusted) return { state, events: [] };
 
   const wantsRoute = online && track.status !== "on";
-  const { reroute, events } = askIfAllowed(state.reroute, wantsRoute, trusted, motion.timeMs);
+  const latest = { timeMs: motion.timeMs, isFresh };
+  const { reroute, events } = askIfAllowed(state.reroute, wantsRoute, trusted, latest);
   const due = duePrompt(state.voice, course, track, motion);
   return {
     state: { ...state, reroute, voice: due?.voice ?? state.voice },
@@ -117,7 +121,7 @@ export function advance(
   }
 
   // What must be said or asked comes first, so that nothing less urgent holds it up.
-  const response = respond(state, conditions);
+  const response = respond(state, conditions, state.motion !== before.motion);
   return { state: response.state, events: [...response.events, ...events] };
 }
 
@@ -136,7 +140,7 @@ export function takeRoute(before: EngineState, course: Course): Transition {
   };
   const track = locate(swapped, motion, false);
   const odometer = count(before.odometer, swapped.track, track, motion);
-  return respond({ ...swapped, track, odometer }, { online: true });
+  return respond({ ...swapped, track, odometer }, { online: true }, false);
 }
 
 export function failRequest(state: EngineState, failure: ApiFailure): Transition {

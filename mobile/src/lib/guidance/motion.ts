@@ -23,6 +23,8 @@ export interface Motion extends Fix {
   intervalSeconds: number;
   /** The last fix at which the user was clearly moving. */
   spot: Fix;
+  /** The last fix that gave a heading. */
+  headingSpot: Fix;
 }
 
 export function isStanding({ speedMps }: { speedMps: number }): boolean {
@@ -37,34 +39,35 @@ function reportedSpeed({ speedMps }: Fix): number | null {
   return speedMps !== null && speedMps > 0 && speedMps <= FASTEST_REPORT_MPS ? speedMps : null;
 }
 
+/** Android says 0 when it has no heading. Someone who is truly going north is soon seen to be. */
 function reportedHeading({ heading, speedMps }: Fix): number | null {
-  const isKnown = heading !== null && heading >= 0 && heading <= 360 && speedMps !== 0;
+  const isKnown = heading !== null && heading > 0 && heading <= 360 && speedMps !== 0;
   return isKnown ? heading : null;
 }
 
+function hasLeft(spot: Fix, fix: Fix): boolean {
+  return (
+    metersBetween(spot, fix) > Math.max(WANDER_METERS, fix.accuracyMeters, spot.accuracyMeters)
+  );
+}
+
+function inferSpeed(previous: Motion, fix: Fix, rules: ModeRules): number {
+  const { spot, speedMps, speedInferred } = previous;
+  const seconds = secondsBetween(spot, fix);
+  const fastestMps = speedMps + rules.topAccelerationMps2 * seconds;
+  if (hasLeft(spot, fix)) return Math.min(metersBetween(spot, fix) / seconds, fastestMps);
+  // A zero is believed until the position shows that this device reports it while moving.
+  if (fix.speedMps === 0 && !speedInferred) return 0;
+  const shouldHaveLeft = speedMps * seconds > 2 * WANDER_METERS;
+  return shouldHaveLeft ? 0 : speedMps;
+}
+
 export function readMotion(previous: Motion | null, fix: Fix, rules: ModeRules): Motion {
-  const spot = previous?.spot ?? fix;
-  const wanderMeters = Math.max(WANDER_METERS, fix.accuracyMeters, spot.accuracyMeters);
-  const movedMeters = metersBetween(spot, fix);
-  const hasLeftSpot = movedMeters > wanderMeters;
-
-  function inferSpeed(): number {
-    if (!previous) return 0;
-    const seconds = secondsBetween(spot, fix);
-    const fastestMps = previous.speedMps + rules.topAccelerationMps2 * seconds;
-    if (hasLeftSpot) return Math.min(movedMeters / seconds, fastestMps);
-    // A zero is believed until the position shows that this device reports it while moving.
-    if (fix.speedMps === 0 && !previous.speedInferred) return 0;
-    const shouldHaveLeft = previous.speedMps * seconds > 2 * wanderMeters;
-    return shouldHaveLeft ? 0 : previous.speedMps;
-  }
-
-  function inferHeading(): number | null {
-    return hasLeftSpot ? bearingBetween(spot, fix) : (previous?.heading ?? null);
-  }
-
+  const { spot = fix, headingSpot = fix, heading: lastHeading = null } = previous ?? {};
   const reportedMps = reportedSpeed(fix);
-  const speedMps = reportedMps ?? inferSpeed();
+  const speedMps = reportedMps ?? (previous ? inferSpeed(previous, fix, rules) : 0);
+  const newHeading =
+    reportedHeading(fix) ?? (hasLeft(headingSpot, fix) ? bearingBetween(headingSpot, fix) : null);
   const gapSeconds = previous ? secondsBetween(previous, fix) : USUAL_GAP_SECONDS;
   return {
     lat: fix.lat,
@@ -72,10 +75,11 @@ export function readMotion(previous: Motion | null, fix: Fix, rules: ModeRules):
     timeMs: fix.timeMs,
     accuracyMeters: fix.accuracyMeters,
     speedMps,
-    heading: isStanding({ speedMps }) ? null : (reportedHeading(fix) ?? inferHeading()),
+    heading: isStanding({ speedMps }) ? null : (newHeading ?? lastHeading),
     speedInferred: reportedMps === null,
     gapSeconds,
     intervalSeconds: Math.min(gapSeconds, previous?.gapSeconds ?? gapSeconds),
-    spot: hasLeftSpot || (reportedMps ?? 0) >= CLEARLY_MOVING_MPS ? fix : spot,
+    spot: (reportedMps ?? 0) >= CLEARLY_MOVING_MPS || hasLeft(spot, fix) ? fix : spot,
+    headingSpot: newHeading === null ? headingSpot : fix,
   };
 }

@@ -63,9 +63,13 @@ export function afterJump({ meters }: Odometer): Odometer {
   return { meters, countedMeters: null, mark: null };
 }
 
-/** Adds the last metres, which arriving cuts short. Any route before them was skipped. */
-export function afterArrival(odometer: Odometer, lengthMeters: number): Odometer {
+/**
+ * Adds the last metres, which arriving cuts short, and the way to a fix too poor to have been
+ * counted. Any other route that is left was skipped.
+ */
+export function afterArrival(odometer: Odometer, lengthMeters: number, fix: Mark): Odometer {
   const leftMeters = lengthMeters - (odometer.countedMeters ?? 0);
-  const isAtEnd = leftMeters <= ARRIVAL_METERS + ARRIVAL_BEND_METERS;
-  return { ...odometer, meters: odometer.meters + (isAtEnd ? leftMeters : ARRIVAL_METERS) };
+  const owedMeters = metersSinceMark(odometer, fix) + ARRIVAL_METERS;
+  const isAtEnd = leftMeters <= owedMeters + ARRIVAL_BEND_METERS;
+  return { ...odometer, meters: odometer.meters + (isAtEnd ? leftMeters : owedMeters) };
 }

@@ -21,6 +21,8 @@ export interface Reroute {
   /** Where the request in flight was made. */
   pendingFrom: LatLng | null;
   askedAtMs: number | null;
+  /** The request was made some unknown time after `askedAtMs`, so the next fix will date it. */
+  isUndated: boolean;
   /** The server has had its say about this place, so asking near it again is no use. */
   answeredFrom: LatLng | null;
   /** Why the last request brought no route. Cleared on a route. */
@@ -32,16 +34,24 @@ export interface RerouteStep {
   events: GuidanceEvent[];
 }
 
+interface LatestFix {
+  timeMs: number;
+  /** False when something else has happened since, such as the network coming back. */
+  isFresh: boolean;
+}
+
 export const NO_REROUTE: Reroute = {
   episode: null,
   pendingFrom: null,
   askedAtMs: null,
+  isUndated: false,
   answeredFrom: null,
   failure: null,
 };
 
 /** Opens and closes episodes. Coming back to the route withdraws a request in flight. */
-export function watchEpisode(reroute: Reroute, track: Track, timeMs: number): RerouteStep {
+export function watchEpisode(before: Reroute, track: Track, timeMs: number): RerouteStep {
+  const reroute = before.isUndated ? { ...before, askedAtMs: timeMs, isUndated: false } : before;
   const { episode } = reroute;
   if (track.status !== "on") {
     const announced = episode?.announced ?? false;
@@ -78,7 +88,7 @@ export function askIfAllowed(
   before: Reroute,
   isWanted: boolean,
   here: Motion,
-  timeMs: number,
+  { timeMs, isFresh }: LatestFix,
 ): RerouteStep {
   const reroute = dropStale(before, here, timeMs);
   const { episode, pendingFrom, answeredFrom, askedAtMs } = reroute;
@@ -96,6 +106,7 @@ export function askIfAllowed(
       episode: { ...episode, announced: true },
       pendingFrom: from,
       askedAtMs: timeMs,
+      isUndated: !isFresh,
     },
     events: episode.announced ? [request] : [request, { kind: "rerouting" }],
   };
