@@ -2,6 +2,7 @@ import type { RouteOption, TravelMode } from "@elseway/shared";
 import type { Fix } from "@/lib/fix";
 import { planCourse } from "@/lib/guidance/course";
 import { advance, begin } from "@/lib/guidance/engine";
+import { isUsable } from "@/lib/guidance/fixGate";
 import { lineOf, pointAt } from "@/lib/guidance/line";
 
 export interface ReplayResult {
@@ -10,6 +11,8 @@ export interface ReplayResult {
   offRouteEpisodes: number;
   routeMeters: number;
   fixes: number;
+  /** With no position, or too inaccurate to be read. */
+  unusableFixes: number;
 }
 
 /** Feeds recorded fixes through the app's engine one by one, with no network to reroute by. */
@@ -28,5 +31,6 @@ export function replay(route: RouteOption, mode: TravelMode, fixes: readonly Fix
     offRouteEpisodes,
     routeMeters: route.meters,
     fixes: fixes.length,
+    unusableFixes: fixes.filter((fix) => !isUsable(fix)).length,
   };
 }

@@ -69,15 +69,13 @@ function toNumber(text: string): number {
   return NUMBER.test(plain) ? Number(plain.replace(",", ".")) : NaN;
 }
 
-function numberIn(row: Row, column: string, limit: number = Infinity): number {
+/** Null where the recorder had no value. */
+function numberIn(row: Row, column: string, limit: number = Infinity): number | null {
+  if (UNKNOWN.test(row.cell(column))) return null;
   const value = toNumber(row.cell(column));
   if (Number.isNaN(value)) refuse(row, column, "a number");
   if (Math.abs(value) > limit) refuse(row, column, `from -${limit} to ${limit}`);
   return value;
-}
-
-function optionalNumberIn(row: Row, column: string): number | null {
-  return UNKNOWN.test(row.cell(column)) ? null : numberIn(row, column);
 }
 
 function timeIn(row: Row): number {
@@ -89,7 +87,7 @@ function timeIn(row: Row): number {
   return refuse(row, "ts", "epoch seconds, epoch milliseconds or an ISO 8601 time");
 }
 
-/** The fixes of a recorded trace, in order of time. */
+/** The fixes of a recorded trace, in order of time. The engine ignores one with no position. */
 export function parseTrace(text: string): Fix[] {
   let rows: Row[];
   try {
@@ -100,11 +98,11 @@ export function parseTrace(text: string): Fix[] {
   return rows
     .map((row) => ({
       timeMs: timeIn(row),
-      lat: numberIn(row, "lat", 90),
-      lng: numberIn(row, "lon", 180),
-      accuracyMeters: numberIn(row, "accuracy_m"),
-      speedMps: optionalNumberIn(row, "speed_mps"),
-      heading: optionalNumberIn(row, "bearing_deg"),
+      lat: numberIn(row, "lat", 90) ?? NaN,
+      lng: numberIn(row, "lon", 180) ?? NaN,
+      accuracyMeters: numberIn(row, "accuracy_m") ?? NaN,
+      speedMps: numberIn(row, "speed_mps"),
+      heading: numberIn(row, "bearing_deg"),
     }))
     .sort((a, b) => a.timeMs - b.timeMs);
 }

@@ -101,7 +101,6 @@ export function createSimulatedLocation(sources: Sources): SimulatedLocation {
       tripMode = null;
       await device?.stopTrip();
     },
-    setCarConnected: device?.setCarConnected,
     setCarConnected: (connected) => (connected ? real() : device)?.setCarConnected?.(connected),
     onFixes: fixes.on,
     onCompass: compass.on,

@@ -67,13 +67,20 @@ test("a speed or bearing that is blank or has no column is unknown", () => {
   ]);
 });
 
+test("a row with no position is counted, and changes nothing", () => {
+  const route = routeThrough("0,0 0,600");
+  const gappy = parseTrace(`${TRACE}\n1700000050.5,,,,,\n1700000060.5,NaN,NaN,5,0,0`);
+  const expected = { ...replay(route, "walk", parseTrace(TRACE)), fixes: 402, unusableFixes: 2 };
+  assert.deepEqual(replay(route, "walk", gappy), expected);
+});
+
 test("a faulty trace is refused with its line, its value and what is wanted", () => {
   const refusals = {
     "ts,lat,lon\n1,2,3": /no column named accuracy_m/,
     [`${HEADER}\n1,2,3,4\n\n2,-122.4,37.7,5`]:
       /line 4: lat is "-122.4", but must be from -90 to 90/,
     [`${HEADER}\n01/02/2024,2,3,4`]: /line 2: ts is "01\/02\/2024", but must be epoch seconds/,
-    [`${HEADER}\n1,,3,4`]: /line 2: lat is "", but must be a number/,
+    [`${HEADER}\n1,north,3,4`]: /line 2: lat is "north", but must be a number/,
     [`${HEADER}\n1,37,7,-122,4,5,1,0`]: /line 2 has 8 values for 6 columns/,
     [`${HEADER}\n1,"2,3,4`]: /not CSV/,
   };

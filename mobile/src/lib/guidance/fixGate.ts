@@ -37,7 +37,7 @@ export function secondsBetween(earlier: Sighting, later: Sighting): number {
   return Math.max(0, later.timeMs - earlier.timeMs) / 1000;
 }
 
-function isUsable({ lat, lng, timeMs, accuracyMeters }: Fix): boolean {
+export function isUsable({ lat, lng, timeMs, accuracyMeters }: Fix): boolean {
   const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   const isAccurate = accuracyMeters >= 0 && accuracyMeters <= USABLE_ACCURACY_METERS;
   return isOnEarth && isAccurate && Number.isFinite(timeMs);
