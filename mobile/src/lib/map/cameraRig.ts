@@ -18,6 +18,8 @@ export interface RigMoment {
   size: ViewSize;
   puck: PuckPose | null;
   nowMs: number;
+  /** Since the last frame, or since the change that ended a rest. */
+  stepMs: number;
   /** The usual time between fixes. The camera turns faster when they come faster. */
   paceMs: number;
   reducedMotion: boolean;
@@ -44,7 +46,6 @@ const FLIGHT_MS = 800;
 const LONGEST_FLIGHT_POINTS = 2500;
 const TURN_LAG_MS = 350;
 const ZOOM_LAG_MS = 600;
-const FIRST_STEP_MS = 16;
 
 function targetOf({ content, size, puck }: RigMoment): CameraPose | null {
   const { camera, padding } = content;
@@ -61,7 +62,7 @@ function targetOf({ content, size, puck }: RigMoment): CameraPose | null {
 }
 
 /** Keeps the centre on the puck, while the bearing and the zoom trail a little behind. */
-function trail(from: CameraPose, to: CameraPose, stepMs: number, paceMs: number): CameraPose {
+function trail(from: CameraPose, to: CameraPose, { stepMs, paceMs }: RigMoment): CameraPose {
   const hurry = clamp(DEVICE_PACE_MS / paceMs, 1, 3);
   const share = (lagMs: number): number => 1 - Math.exp((-stepMs * hurry) / lagMs);
   const next = {
@@ -77,12 +78,15 @@ export function createCameraRig(start: CameraPose | null): CameraRig {
   let asked: MapContent | null = null;
   let flight: { from: CameraPose; to: CameraPose; startMs: number } | null = null;
   let state: "seeking" | "riding" | "yielded" = "seeking";
-  let movedMs: number | null = null;
 
-  function fly(from: CameraPose, to: CameraPose, following: boolean, nowMs: number): CameraPose {
+  function fly(
+    from: CameraPose,
+    to: CameraPose,
+    { content, nowMs, stepMs }: RigMoment,
+  ): CameraPose {
     if (!posesDiffer(from, to) || pointsApart(from, to) > LONGEST_FLIGHT_POINTS) return to;
-    if (!flight || (!following && posesDiffer(flight.to, to))) {
-      flight = { from, to, startMs: nowMs - FIRST_STEP_MS };
+    if (!flight || (content.camera.kind !== "follow" && posesDiffer(flight.to, to))) {
+      flight = { from, to, startMs: nowMs - stepMs };
     }
     const share = (nowMs - flight.startMs) / FLIGHT_MS;
     return share >= 1 ? to : mixPoses(flight.from, to, share * share * (3 - 2 * share));
@@ -104,7 +108,7 @@ export function createCameraRig(start: CameraPose | null): CameraRig {
       flight = null;
     },
     step(moment) {
-      const { content, nowMs, paceMs, reducedMotion } = moment;
+      const { content, reducedMotion } = moment;
       const following = content.camera.kind === "follow";
       const stillFollowing = following && asked?.camera.kind === "follow" && state !== "yielded";
       if (content.camera !== asked?.camera && !stillFollowing) {
@@ -117,11 +121,10 @@ export function createCameraRig(start: CameraPose | null): CameraRig {
 
       const before = pose;
       if (!before || reducedMotion) pose = target;
-      else if (state !== "riding") pose = fly(before, target, following, nowMs);
-      else pose = trail(before, target, movedMs === null ? FIRST_STEP_MS : nowMs - movedMs, paceMs);
+      else if (state !== "riding") pose = fly(before, target, moment);
+      else pose = trail(before, target, moment);
 
       const moving = pose !== target;
-      movedMs = moving ? nowMs : null;
       if (!moving) flight = null;
       if (!moving && following) state = "riding";
       const unchanged =

@@ -43,6 +43,8 @@ export function createScene(startPose: CameraPose | null = null): Scene {
   let content: MapContent | null = null;
   let journey: Journey | null = null;
   let sent: Partial<Overlays> = {};
+  /** Null while at rest. */
+  let steppedMs: number | null = null;
 
   function changedOverlays(next: Overlays): Frame["overlays"] {
     const isEmpty = (data?: FeatureCollection): boolean => !data?.features.length;
@@ -58,6 +60,7 @@ export function createScene(startPose: CameraPose | null = null): Scene {
     pose: rig.pose,
     update(next, fix, nowMs) {
       content = next;
+      steppedMs ??= nowMs;
       const route = chosenRoute(content);
       if (!route) {
         journey = null;
@@ -72,7 +75,10 @@ export function createScene(startPose: CameraPose | null = null): Scene {
       if (!content) return { camera: null, puck: null, riding: false, overlays: [], moving: false };
       if (reducedMotion) glide.finish();
       const puck = glide.poseAt(nowMs);
-      const step = rig.step({ content, size, puck, nowMs, reducedMotion, paceMs: glide.paceMs() });
+      const timing = { nowMs, stepMs: nowMs - (steppedMs ?? nowMs), paceMs: glide.paceMs() };
+      const step = rig.step({ content, size, puck, reducedMotion, ...timing });
+      const moving = step.moving || glide.isMoving(nowMs);
+      steppedMs = moving ? nowMs : null;
       if (journey) journey.travelledMeters = puck?.alongMeters ?? journey.travelledMeters;
       const bands = journey?.cut(content.guiding ? journey.travelledMeters : null) ?? NO_BANDS;
       return {
@@ -80,7 +86,7 @@ export function createScene(startPose: CameraPose | null = null): Scene {
         puck,
         riding: step.riding,
         overlays: changedOverlays({ ...bands, ...markings(content) }),
-        moving: step.moving || glide.isMoving(nowMs),
+        moving,
       };
     },
   };

@@ -1,4 +1,4 @@
-import type { TileJson } from "@elseway/shared";
+import { rulerAt, type TileJson } from "@elseway/shared";
 import type {
   ExpressionSpecification,
   FilterSpecification,
@@ -28,12 +28,16 @@ export interface LayerSettings {
   streetNames: FilterSpecification;
 }
 
+/** A region's bounds enclose its roads. Its sea is mapped this far beyond them. */
+const OFFSHORE_METERS = 3000;
+
 export function sourceOf(layer: LayerSpecification): string | undefined {
   return "source" in layer ? layer.source : undefined;
 }
 
 export function streetsSource(tileJson: TileJson): VectorSourceSpecification {
-  const { tiles, bounds, minzoom, maxzoom } = tileJson;
+  const { tiles, center, minzoom, maxzoom } = tileJson;
+  const bounds = rulerAt(center[1]).bufferBBox(tileJson.bounds, OFFSHORE_METERS);
   return { type: "vector", tiles, bounds, minzoom, maxzoom };
 }
 

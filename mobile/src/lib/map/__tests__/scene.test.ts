@@ -266,6 +266,15 @@ describe("the camera", () => {
     assert.equal(ride.at(-1)!.camera!.zoom, 16);
   });
 
+  test("has turned the corner by the next frame of a very slow renderer", () => {
+    const scene = createScene();
+    const content = guidingOn(CORNER);
+    scene.update(content, fixOn(CORNER, 290), 0);
+    scene.frame(PHONE, 0, false);
+    scene.update(content, fixOn(CORNER, 310), 1000);
+    near(scene.frame(PHONE, 3000, false).camera!.bearing, 90, 1);
+  });
+
   test("stays where the user left it until it is given a new camera", () => {
     const player = play(guidingOn(CORNER), fixOn(CORNER, 0));
     player.scene.yieldTo({ center: movePoint(ORIGIN, 200, 90), zoom: 16, bearing: 0, pitch: 55 });
