@@ -62,7 +62,7 @@ export interface TileLayers {
     lat: number;
     lng: number;
     /**
-     * 1, 2 or 3 for the most important place in its square of 256, 128 or 64 points, else 4. The
+     * 1, 2 or 3 for the place chosen for its square of 256, 128 or 64 points, else 4. The
      * category "other" is ranked apart. Zoom 14 has ranks up to 2, and zoom 15 up to 3.
      */
     rank: number;

@@ -37,7 +37,7 @@ function minLabelPoints(zoom: number): number {
   return zoom === MAX_TILE_ZOOM ? 12 : 36;
 }
 
-/** Zoom 14 shows the most important place in each 128-point square, and closer zooms add more. */
+/** Zoom 14 shows the best place in each 128-point square, and closer zooms add more. */
 function maxPoiRank(zoom: number): number {
   return zoom - 12;
 }
@@ -147,12 +147,16 @@ function labelledClasses(zoom: number): string[] {
     .map(([roadClass]) => roadClass);
 }
 
-/** Places with a chip's category are ranked apart from the rest, so a world may draw only those. */
+/**
+ * Places with a chip's category are ranked apart from the rest, so a world may draw only those. They
+ * draw stable lots weighted by rank, because rank alone would fill the map with supermarkets.
+ */
 function isBestPlaceWithin(frame: TileFrame, sidePoints: number): SQL {
   const side = frame.mercatorMeters(sidePoints);
+  const lot = sql`(1 + abs(hashtext(id::text) % 1000)) * 1.1::float8 ^ rank`;
   return sql`1 = row_number() over (
     partition by category = 'other', floor(ST_X(geom) / ${side}), floor(ST_Y(geom) / ${side})
-    order by rank, id)`;
+    order by case when category = 'other' then rank else ${lot} end, id)`;
 }
 
 export type BaseLayerName = keyof typeof LAYERS;

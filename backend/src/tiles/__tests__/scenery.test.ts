@@ -103,6 +103,14 @@ describe("trees and houses", () => {
     }
   });
 
+  test("tall pictures keep further still from a junction", () => {
+    const kindAt = (offset) => {
+      const tall = building(256 + offset, 256 + offset, 10, { height: 60 });
+      return housesOf(scene(16, { road: CROSSROADS, building: [tall] }))[0].fields.kind;
+    };
+    assert.deepEqual([kindAt(30), kindAt(42)], ["house", "tower"]);
+  });
+
   test("keep back from a junction that lies in the next tile", () => {
     const roads = [road(-40, 256, 525, 256), road(525, -40, 525, 552)];
     const feet = scene(16, { cover: WOOD, road: roads }).scenery.map(footOf);

@@ -28,6 +28,9 @@ const LANDMARKS: { kind: HouseKind; apart: number; suits(building: Building): bo
   { kind: "tower", apart: 5, suits: ({ height, area }) => height >= 14 && area >= 300 },
 ];
 
+/** A tall picture hides more ground, so it keeps this many times as far from a junction. */
+const LANDMARK_SETBACK = 1.4;
+
 /** The steps that a house may take from its plot to find room, nearest first. */
 function nudgesWithin(reach: number): Point[] {
   const origin = { x: 0, y: 0 };
@@ -50,7 +53,7 @@ export function placeHouses(
   plots: readonly Plot[],
   businesses: readonly Point[],
 ): LayerFeature<"scenery">[] {
-  const { betweenHouses } = terrain.spacing;
+  const { betweenHouses, fromJunction } = terrain.spacing;
   const nudges = nudgesWithin(betweenHouses * 0.45);
   const isTaken = new Uint8Array(PIXEL_COUNT);
   const hasBusiness = new Uint8Array(PIXEL_COUNT);
@@ -68,6 +71,8 @@ export function placeHouses(
   }
 
   function landmarkFor(building: Building, foot: Point): HouseKind | undefined {
+    const toJunction = terrain.toJunction(pixelAt(foot.x, foot.y));
+    if (toJunction < LANDMARK_SETBACK * fromJunction) return undefined;
     return LANDMARKS.find(
       ({ kind, apart, suits }) =>
         suits(building) &&

@@ -36,7 +36,7 @@ const BY_ZOOM: Partial<Record<number, Spacing>> = {
   14: {
     streetHalfWidth: 2.5,
     fromStreet: 4,
-    fromJunction: 12,
+    fromJunction: 10,
     fromWater: 4,
     fromTrail: 0,
     rise: 6,

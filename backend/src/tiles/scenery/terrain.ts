@@ -101,7 +101,7 @@ export function canStandAt(terrain: Terrain, { x, y }: Point): boolean {
   const pixel = pixelAt(x, y);
   return (
     terrain.toStreet(pixel) >= spacing.fromStreet &&
-    terrain.toStreet(pixelAt(x, y - spacing.rise)) >= spacing.fromStreet &&
+    terrain.toStreet(pixelAt(x, y - spacing.rise)) >= spacing.fromStreet / 2 &&
     terrain.toJunction(pixel) >= spacing.fromJunction &&
     (spacing.fromTrail === 0 || terrain.toTrail(pixel) >= spacing.fromTrail) &&
     terrain.toWater(pixel) >= spacing.fromWater &&
