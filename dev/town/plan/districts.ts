@@ -73,7 +73,7 @@ const GRID: Character = {
   winding: 0,
   crossroadsShare: 1,
   deadEndShare: 0,
-  oneWayShare: 0.3,
+  oneWayShare: 0.7,
   building: "apartments",
   frontMeters: [14, 30],
   depthMeters: [15, 24],
@@ -169,7 +169,7 @@ export const SETTLEMENTS: Settlement[] = [
   {
     name: "Merchants' Quarter",
     place: "suburb",
-    centre: [560, -260],
+    centre: [300, -330],
     character: GRID,
     gridAngle: GRID_ANGLE,
     ring: close([
@@ -181,7 +181,7 @@ export const SETTLEMENTS: Settlement[] = [
   {
     name: "Old Town",
     place: "suburb",
-    centre: [400, 720],
+    centre: [640, 900],
     character: OLD_QUARTER,
     ring: curve`85,510 470,405 740,400 1020,590 1300,720 1120,1000 850,1300 450,1380 95,1250 40,800 85,510`,
   },
