@@ -1,9 +1,8 @@
-import type { RouteOption, RouteRequest, TravelMode } from "@elseway/shared";
+import type { RouteRequest, TravelMode } from "@elseway/shared";
 import { ApiError } from "@/lib/apiError";
 import { createEmitter } from "@/lib/emitter";
 import type { Fix, LocationAccess } from "@/lib/fix";
 import type { Entitlement } from "@/lib/records";
-import type { MapService } from "@/services/map/types";
 import type {
   Api,
   AppIcons,
@@ -20,6 +19,7 @@ import type {
   WakeLock,
 } from "@/services/types";
 import type { SoundName } from "@/worlds/types";
+import { createRecordingMap } from "./recordingMap";
 
 /** Recording fakes of everything outside the app. Time moves only when a test moves it. */
 
@@ -202,17 +202,6 @@ export function fakeBilling() {
   return billing;
 }
 
-export function fakeMap() {
-  const map: MapService & { keptRoutes: RouteOption[]; releases: number } = {
-    keptRoutes: [],
-    releases: 0,
-    MapView: () => null,
-    keepRouteTiles: async (route) => void map.keptRoutes.push(route),
-    releaseRouteTiles: async () => void map.releases++,
-  };
-  return map;
-}
-
 export function fakeNetwork() {
   const changes = createEmitter<[boolean]>();
   const service: Network = { onChange: changes.on };
@@ -271,7 +260,7 @@ function allFakes() {
     lifecycle: fakeLifecycle(),
     locale: { tag: "en-IE", region: "IE", measurementSystem: "metric", uses24HourClock: true },
     location: fakeLocation(),
-    map: fakeMap(),
+    map: createRecordingMap(),
     network: fakeNetwork(),
     newId: fakeId,
     sounds: fakeSounds(),
