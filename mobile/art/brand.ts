@@ -1,3 +1,4 @@
+import { BRAND_BACKGROUND } from "@/data/appIcons";
 import { boxPath, circlePath, element, filled, group, verticalGradient } from "@/worlds/svg";
 import type { SvgMarkup } from "@/worlds/types";
 
@@ -38,7 +39,7 @@ export function brandMark(scale = 1): SvgMarkup {
 
 export function brandIcon(): SvgMarkup {
   return [
-    verticalGradient("ground", "#2A1C74", "#14103A"),
+    verticalGradient("ground", "#2A1C74", BRAND_BACKGROUND),
     filled(boxPath(0, 0, 100, 100), "url(#ground)"),
     brandMark(),
   ].join("");

@@ -60,7 +60,7 @@ function roundabout(turnDegrees, drivingSide) {
   return maneuverShape({ maneuver: "roundabout", drivingSide, roundabout: { turnDegrees } });
 }
 
-test("an unknown world falls back to the first, and ids are unique", () => {
+test("each world is found by its id, and an unknown id gives the first", () => {
   assert.equal(worldById("withdrawn"), WORLDS[0]);
   for (const world of WORLDS.filter(({ available }) => available)) {
     assert.equal(worldById(world.id), world);

@@ -11,7 +11,7 @@ const ROOMY: Layout = { "text-padding": 14 };
 const STEPS_ASIDE: Layout = {
   "text-padding": 8,
   "text-variable-anchor": ["center", "bottom", "top"],
-  "text-radial-offset": 3.2,
+  "text-radial-offset": 3.8,
 };
 
 /** Lesser ways are named only from closer in. The layer's filter is left for the map to set. */
@@ -29,11 +29,11 @@ function streetName(): Expression {
 function streetNames(style: Lettering): Layer {
   const layout = {
     "symbol-placement": "line",
-    "symbol-spacing": 320,
+    "symbol-spacing": 260,
     "symbol-sort-key": byField("class", { motorway: 0, major: 1, minor: 2 }, 3),
     "text-pitch-alignment": "viewport",
     "text-max-angle": 20,
-    "text-padding": 9,
+    "text-padding": 7,
   } as const;
   const looks = [lettered(style, streetName()), { layout }];
   return { ...symbol("road_label", looks, { minzoom: 12 }), id: LAYERS.streetNames };

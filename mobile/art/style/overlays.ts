@@ -3,7 +3,6 @@ import { LAYERS, SOURCES } from "@/lib/map/styleContract";
 import type { Lettering, MapDesign } from "./design";
 import {
   byZoom,
-  CLOSE_ZOOM,
   type Expression,
   farAndNear,
   GUIDANCE_ZOOM,
@@ -32,16 +31,15 @@ export function routeLayers({ route }: MapDesign): Layer[] {
   ];
 }
 
-/** From high up, where a name could hide a whole turn, the marks push names off the route. */
+/** The marks are placed before any name, which keeps names from lying across the route. */
 function routeMarks(): Layer {
   const layout: Layout = {
     "symbol-placement": "line",
     "symbol-spacing": farAndNear(18, 30),
     "icon-image": "route-mark",
-    "icon-size": sized([0.36, 1], TAPERS.route),
+    "icon-size": sized([0.3, 1], TAPERS.route),
     "icon-rotation-alignment": "map",
     "icon-allow-overlap": true,
-    "icon-ignore-placement": ["step", ["zoom"], false, CLOSE_ZOOM, true],
   };
   return symbol({ source: SOURCES.route }, [{ layout }]);
 }
@@ -67,8 +65,8 @@ function placePins(style: Lettering): Layer {
   ];
   const looks = pinLooks(style, 16, {
     "symbol-sort-key": ["get", "rank"],
-    "icon-size": byZoom([14, 0.84], [GUIDANCE_ZOOM, 0.94]),
-    "icon-padding": ["step", ["zoom"], 20, 18, 6],
+    "icon-size": byZoom([14, 0.9], [GUIDANCE_ZOOM, 1]),
+    "icon-padding": ["step", ["zoom"], 12, 18, 6],
   });
   const filter: Expression = ["step", ["zoom"], best(2), 17, best(3), 18, true];
   return { ...symbol("poi", looks, { minzoom: 14, filter }), id: LAYERS.places };

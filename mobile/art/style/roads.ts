@@ -25,7 +25,12 @@ const MAJOR_WIDTH: Expression = [
 const GROUPS: Record<Street | Way | "ferry", StrokeScope & { classes: RoadClass[] }> = {
   major: { classes: ["motorway", "major"], taper: TAPERS.major, factor: MAJOR_WIDTH },
   minor: { classes: ["minor"], taper: TAPERS.minor, minzoom: 11 },
-  service: { classes: ["service", "pedestrian"], taper: TAPERS.minor, minzoom: 14 },
+  service: {
+    classes: ["service", "pedestrian"],
+    taper: TAPERS.minor,
+    factor: ["case", is("class", "pedestrian"), 1.6, 1],
+    minzoom: 14,
+  },
   path: { classes: ["path"], taper: TAPERS.minor, minzoom: 14 },
   cycleway: { classes: ["cycleway"], taper: TAPERS.minor, minzoom: 13 },
   steps: { classes: ["steps"], taper: TAPERS.minor, minzoom: 15 },

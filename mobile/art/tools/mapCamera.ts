@@ -47,7 +47,8 @@ async function shoot(browser: Browser, files: Files, view: View, scene: Scene): 
     if (address.startsWith(ART)) {
       return route.fulfill({ headers: ANY_ORIGIN, body: files(address.slice(ART.length)) });
     }
-    const answer = await fetch(address);
+    const answer = await fetch(address).catch(() => null);
+    if (!answer) return route.abort();
     const body = Buffer.from(await answer.arrayBuffer());
     return route.fulfill({ status: answer.status, headers: ANY_ORIGIN, body });
   });
@@ -70,12 +71,16 @@ async function shoot(browser: Browser, files: Files, view: View, scene: Scene): 
         ...options,
       });
       if (padding) map.setPadding(padding);
-      map.on("error", ({ error }) => console.error(error.message));
-      map.once("idle", () => document.body.classList.add("drawn"));
+      map.on("error", ({ error }) => (document.body.dataset.outcome ??= error.message));
+      map.once("idle", () => (document.body.dataset.outcome ??= "drawn"));
     },
     JSON.stringify({ ...scene.camera, style }),
   );
-  await page.waitForSelector(".drawn", { timeout: PATIENCE_MS });
+  const outcome = await page.getAttribute("[data-outcome]", "data-outcome", {
+    timeout: PATIENCE_MS,
+  });
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  if (outcome !== "drawn") throw new Error(`The map could not be drawn whole: ${outcome}`);
   const picture = await page.screenshot({ timeout: PATIENCE_MS });
   await page.close();
   return view.grey ? sharp(picture).greyscale().toBuffer() : picture;
@@ -84,12 +89,14 @@ async function shoot(browser: Browser, files: Files, view: View, scene: Scene): 
 /** Draws a world's map from its sources, in Chromium with MapLibre GL JS: a PNG for each view. */
 export async function photograph(worldId: string, art: WorldArt, views: View[]): Promise<Buffer[]> {
   const style = composeStyle(worldId, art.map);
+  const scenes = await Promise.all(views.map((view) => stage(style, view)));
   const files = artFiles(await spriteSheet(art));
   const browser = await launchChromium();
   try {
     const pictures: Buffer[] = [];
-    for (const view of views)
-      pictures.push(await shoot(browser, files, view, await stage(style, view)));
+    for (const [index, view] of views.entries()) {
+      pictures.push(await shoot(browser, files, view, scenes[index]));
+    }
     return pictures;
   } finally {
     await browser.close();

@@ -2,20 +2,28 @@ import { byVariant, byZoom, CLOSE_ZOOM, type Expression } from "../../../../art/
 import { extrusion, fill, type Layer, strokes } from "../../../../art/style/layers";
 import { CYAN, MAGENTA, RAISED } from "../palette";
 
-const LANDMARK_SQUARE_METERS = 620;
-const TALLEST_METERS = 56;
+const HOUSE_SQUARE_METERS = 330;
+const LANDMARK_SQUARE_METERS = 540;
 
 const FLAT = { minzoom: 14, maxzoom: CLOSE_ZOOM };
 const CLOSE = { minzoom: CLOSE_ZOOM };
-const TOP: Expression = ["min", ["*", ["get", "height"], 1.3], TALLEST_METERS];
-const RIM = byVariant(["#7D6BFF", CYAN, "#7D6BFF", MAGENTA]);
+/** Towers are squashed, or downtown they would hide every street but the one ahead. */
+const TOP: Expression = ["interpolate", ["linear"], ["get", "height"], 0, 4, 16, 16, 150, 30];
+/** Houses and small shops have dim rims, so that a terrace never outshines its street. */
+const RIM: Expression = [
+  "step",
+  ["get", "area"],
+  byVariant(["#40359E", "#14608F", "#7A1E6A"]),
+  HOUSE_SQUARE_METERS,
+  byVariant(["#7D6BFF", CYAN, MAGENTA]),
+];
 
 const LIT = byVariant(["#3D8BFF", CYAN, MAGENTA, MAGENTA]);
-/** Only some large buildings glow, or a dense town would drown its streets. */
+/** Only some large buildings glow, and few huge ones, or a dense town would drown its streets. */
 const GLOWS: Expression = [
   "all",
   [">", ["get", "area"], LANDMARK_SQUARE_METERS],
-  ["<", ["%", ["get", "variant"], 5], 2],
+  ["<", ["%", ["get", "variant"], 7], ["step", ["get", "area"], 3, 2 * LANDMARK_SQUARE_METERS, 1]],
 ];
 
 export const FOOTPRINTS: Layer[] = [
@@ -51,12 +59,7 @@ export const TOWERS: Layer[] = [
   extrusion(
     "building",
     {
-      "fill-extrusion-pattern": byVariant([
-        "wall-violet",
-        "wall-cyan",
-        "wall-violet",
-        "wall-magenta",
-      ]),
+      "fill-extrusion-pattern": byVariant(["wall-violet", "wall-cyan", "wall-magenta"]),
       "fill-extrusion-height": TOP,
     },
     CLOSE,
@@ -74,7 +77,7 @@ export const TOWERS: Layer[] = [
   extrusion(
     "roof",
     {
-      "fill-extrusion-color": byVariant(["#120D36", "#0B153C", "#120D36", "#1C0B32"]),
+      "fill-extrusion-color": byVariant(["#120D36", "#0B153C", "#1C0B32"]),
       "fill-extrusion-base": TOP,
       "fill-extrusion-height": ["+", TOP, 0.8],
     },

@@ -21,16 +21,16 @@ export const ROADS: RoadDesign = {
     under: [
       {
         color: motorwayOr("#FF5A3D", MAGENTA),
-        width: [30, 72],
-        blur: [13, 22],
-        opacity: byZoom([12.5, 0.28], [14.5, 0.7]),
+        width: [26, 68],
+        blur: [12, 22],
+        opacity: byZoom([12.5, 0.28], [14.5, 0.6]),
         cap: "butt",
       },
     ],
     casing: [
       {
         color: byZoom(
-          [12.8, motorwayOr("#E0702E", "#D92A8A")],
+          [12.8, motorwayOr("#E0702E", "#C42580")],
           [14.2, motorwayOr("#FFCBA8", BLUSH)],
         ),
         width: [8.4, 36],
@@ -38,14 +38,14 @@ export const ROADS: RoadDesign = {
     ],
     surface: [
       {
-        color: farAndNear("#2A0626", "#12031A"),
+        color: farAndNear("#2A0626", "#06010C"),
         width: [4.8, 30],
         minzoom: 13,
         opacity: byZoom([13, 0], [13.6, 1]),
       },
     ],
     markings: [{ color: MAGENTA, width: [0.6, 1.6], dash: [5, 6], minzoom: CLOSE_ZOOM }],
-    over: [{ color: MAGENTA, width: [4.8, 30], opacity: 0.14, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: [{ color: MAGENTA, width: [4.8, 30], opacity: 0.2, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
   minor: {
     under: [
@@ -56,16 +56,16 @@ export const ROADS: RoadDesign = {
     ],
     surface: [
       {
-        color: farAndNear("#161052", "#0A0630"),
+        color: farAndNear("#161052", "#050220"),
         width: [2.6, 19],
         minzoom: 13.2,
         opacity: byZoom([13.2, 0], [14, 1]),
       },
     ],
     markings: [{ color: BLUE, width: [0.4, 1], dash: [5, 6], minzoom: CLOSE_ZOOM }],
-    over: [{ color: BLUE, width: [2.6, 19], opacity: 0.2, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: [{ color: BLUE, width: [2.6, 19], opacity: 0.26, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
-  service: [{ color: "#2C2480", width: [1.1, 6] }],
+  service: [{ color: ["case", is("class", "pedestrian"), "#4A42B8", "#2C2480"], width: [1.1, 6] }],
   path: [{ color: "#23858F", width: [0.7, 1.8], dash: [3, 2.5] }],
   cycleway: [{ color: "#14A583", width: [0.9, 2.4], dash: [5, 2] }],
   steps: [{ color: "#23858F", width: [2.5, 7], dash: [0.25, 0.35] }],
