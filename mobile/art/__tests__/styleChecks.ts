@@ -1,5 +1,6 @@
 import { createRequire } from "node:module";
 import { categorySchema } from "@elseway/shared";
+import { isExpression } from "@maplibre/maplibre-gl-style-spec";
 
 /** The published reference. The package's main entry leaves out its support tables. */
 const SPEC = createRequire(import.meta.url)("@maplibre/maplibre-gl-style-spec/dist/latest.json");
@@ -25,7 +26,7 @@ export function unsupportedOnPhones(layer) {
   for (const group of ["layout", "paint"]) {
     for (const [name, value] of Object.entries(layer[group] ?? {})) {
       const entry = SPEC[`${group}_${layer.type}`][name];
-      const used = name === "text-font" ? [] : operatorsIn(value);
+      const used = isExpression(value) ? operatorsIn(value) : [];
       if (!isOnPhones(entry)) faults.push(name);
       if (used.includes("get") && !isOnPhones(entry, "data-driven styling"))
         faults.push(`${name} by feature`);
