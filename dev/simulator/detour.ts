@@ -6,6 +6,13 @@ import { ARRIVAL_METERS } from "@/lib/guidance/rules";
 import type { Api } from "@/services/types";
 import type { Traveller, Way } from "./traveller";
 
+export const ONE_PLAIN_ROUTE = {
+  avoidTolls: false,
+  avoidHighways: false,
+  units: "km",
+  alternatives: false,
+} as const;
+
 const TURNS_DEGREES = [0, 70, -70, 140, -140];
 const TARGET_METERS = { drive: [600, 2000], cycle: [500, 1200], walk: [250, 600] };
 const SAMPLE_METERS = 10;
@@ -38,13 +45,10 @@ export async function findDetour(
     const replies = await Promise.allSettled(
       TURNS_DEGREES.map((turn) =>
         api.routes({
+          ...ONE_PLAIN_ROUTE,
           origin: { ...point, heading },
           destination: movePoint(point, meters, heading + turn),
           mode: way.mode,
-          avoidTolls: false,
-          avoidHighways: false,
-          units: "km",
-          alternatives: false,
         }),
       ),
     );

@@ -11,7 +11,8 @@ const SPEED_MARGIN = 1.5;
 const PREDICTABLE_SECONDS = 3;
 /** What a metre between a pass and the expected place costs, beside a metre from the fix. */
 const SURPRISE_COST = 0.4;
-const MOST_SURPRISE_COST_METERS = 25;
+/** Capped, so that heading can find a user who has turned round during a gap. */
+const MOST_SURPRISE_AHEAD_METERS = 60;
 const ALONG_ROUTE_DEGREES = 65;
 /** The position goes back, or leaves a standstill, only for a fix further away than this. */
 const HOLD_METERS = 15;
@@ -65,8 +66,8 @@ export function choosePass(
     predict(position, motion) ??
     position.alongMeters + metersBetween(pointAt(line, position.alongMeters), motion);
   return cheapest(passes, (pass) => {
-    const surprise = SURPRISE_COST * Math.abs(pass.alongMeters - expectedMeters);
-    return misfitOf(pass, motion, rules) + Math.min(surprise, MOST_SURPRISE_COST_METERS);
+    const aheadMeters = Math.min(pass.alongMeters - expectedMeters, MOST_SURPRISE_AHEAD_METERS);
+    return misfitOf(pass, motion, rules) + SURPRISE_COST * Math.abs(aheadMeters);
   });
 }
 

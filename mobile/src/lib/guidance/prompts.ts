@@ -39,6 +39,7 @@ export interface VoiceStep {
 type Travel = Pick<Motion, "speedMps" | "intervalSeconds" | "timeMs">;
 
 const DEPARTURE: Cue = { stepIndex: 0, stage: 0 };
+const FIRST_TURN: Cue = { stepIndex: 1, stage: 0 };
 
 /** The nearest stage that is due at this distance from a maneuver, or null. */
 function dueStage({ rules }: Course, meters: number, travel: Travel): number | null {
@@ -84,7 +85,9 @@ function turnPrompt(
   travel: Travel,
   mayBeEarly: boolean,
 ): VoiceStep | null {
-  const stepIndex = stepAhead(course, alongMeters);
+  // A route can start on top of its first turn, which must still be spoken.
+  const isAtStart = alongMeters < course.rules.cardHoldMeters && !isSpent(voice, FIRST_TURN);
+  const stepIndex = isAtStart ? FIRST_TURN.stepIndex : stepAhead(course, alongMeters);
   const meters = course.turnMeters[stepIndex] - alongMeters;
   const stage = dueStage(course, meters, travel);
   if (stage === null || isSpent(voice, { stepIndex, stage })) return null;

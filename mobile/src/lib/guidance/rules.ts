@@ -59,7 +59,7 @@ export const MODE_RULES: Record<TravelMode, ModeRules> = {
     cardHoldMeters: 4,
     earlyPromptMeters: [100],
     lastPromptMeters: 10,
-    chainMeters: 40,
+    chainMeters: 50,
     compassBelowMps: 0,
     paces: [
       { fromKmh: 0, zoom: 17, closeInMeters: 80, lanesMeters: 120 },
@@ -75,7 +75,7 @@ export const MODE_RULES: Record<TravelMode, ModeRules> = {
     cardHoldMeters: 3,
     earlyPromptMeters: [100],
     lastPromptMeters: 10,
-    chainMeters: 25,
+    chainMeters: 40,
     compassBelowMps: 1,
     paces: [{ fromKmh: 0, zoom: 17.5, closeInMeters: 40, lanesMeters: 0 }],
   },

@@ -52,8 +52,9 @@ export function createGuidanceService(services: Services, stores: Stores): Guida
     running = null;
     stop();
     if (!arrived) announcer.stopAll();
-    stores.trips.getState().finish(id, { arrived, endedAtMs, drivenMeters: drivenMeters() });
-    saved.clear();
+    const outcome = { arrived, endedAtMs, drivenMeters: drivenMeters() };
+    stores.trips.getState().finish(id, outcome);
+    saved.close(id, outcome);
     holds.release();
     const cleared = { trip: null, progress: null, notice: null };
     stores.guidance.setState({ ...cleared, finishedTripId: id, lastLeg });
@@ -85,8 +86,9 @@ export function createGuidanceService(services: Services, stores: Stores): Guida
   }
 
   async function resumeOrClose({ id, startedAt }: Trip): Promise<void> {
-    const { trip, standing } = await saved.load(id);
+    const { trip, standing = null, outcome } = await saved.load(id);
     if (running?.id === id) return;
+    if (outcome) return stores.trips.getState().finish(id, outcome);
     const movedAtMs = standing?.movedAtMs ?? Date.parse(startedAt);
     if (trip && !running && !isIdle(movedAtMs)) return run(trip, standing);
     const drivenMeters = standing?.bookmark.odometer.meters ?? 0;
@@ -99,9 +101,16 @@ export function createGuidanceService(services: Services, stores: Stores): Guida
     const fixes = earlyFixes ?? [];
     earlyFixes = null;
     if (running) return running.update(fixes);
+    // Trips that were only out of reach this time may hold an active one.
+    if (stores.trips.wasRead() && interrupted.length === 0) saved.clear();
     // Location updates outlive the process that started them.
-    saved.clear();
     holds.release();
+  }
+
+  function setMuted(muted: boolean): void {
+    stores.guidance.setState({ muted });
+    if (muted) announcer.stopSpeech();
+    running?.save();
   }
 
   function dropExpired(): void {
@@ -128,12 +137,6 @@ export function createGuidanceService(services: Services, stores: Stores): Guida
   stores.settings.subscribe(({ voiceOn }, before) => {
     if (voiceOn !== before.voiceOn) setMuted(!voiceOn);
   });
-
-  function setMuted(muted: boolean): void {
-    stores.guidance.setState({ muted });
-    if (muted) announcer.stopSpeech();
-    running?.save();
-  }
 
   return { restore, start, end, setMuted };
 }

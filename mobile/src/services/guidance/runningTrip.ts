@@ -65,6 +65,7 @@ export function createRunningTrip(
   let trip = firstTrip;
   let state = opening.state;
   let compass: number | null = null;
+  let savedMeters = 0;
   /** By the clock, when each thing last happened. */
   const lastMs = {
     heard: openedAtMs,
@@ -96,6 +97,7 @@ export function createRunningTrip(
 
   function save(): void {
     lastMs.saved = clock.nowMs();
+    savedMeters = state.odometer.meters;
     const { muted } = stores.guidance.getState();
     saved.saveStanding(trip.id, { bookmark: bookmarkOf(state), muted, movedAtMs: lastMs.moved });
   }
@@ -126,7 +128,8 @@ export function createRunningTrip(
     state = next;
     if (!state.reroute.pendingFrom) requester.withdraw();
 
-    const isSaveDue = lastMs.moved > lastMs.saved && nowMs - lastMs.saved >= SAVE_EVERY_MS;
+    const isSaveDue =
+      state.odometer.meters > savedMeters && Math.abs(nowMs - lastMs.saved) >= SAVE_EVERY_MS;
     if (!state.arrived && (events.length > 0 || isSaveDue)) save();
     events.forEach(carryOut);
     if (state.arrived) return;

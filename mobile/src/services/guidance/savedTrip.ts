@@ -1,6 +1,7 @@
 import { placeSchema, routeOptionSchema, travelModeSchema } from "@elseway/shared";
 import { z } from "zod";
 import { bookmarkSchema, offItsRoute } from "@/lib/guidance/bookmark";
+import type { TripOutcome } from "@/lib/mileage";
 import type { ActiveTrip } from "@/store/guidanceStore";
 import { createPersistedStore, type StoreContext } from "@/store/persisted";
 
@@ -21,20 +22,36 @@ const standingSchema = z.object({
   /** By the clock, when the distance covered last rose. */
   movedAtMs: z.number(),
 });
-const progressSchema = standingSchema.extend({ tripId: z.uuid(), routeKey: z.string() });
+const outcomeSchema = z.object({
+  arrived: z.boolean(),
+  drivenMeters: z.number().nonnegative(),
+  endedAtMs: z.number(),
+});
+const progressSchema = z.union([
+  standingSchema.extend({ tripId: z.uuid(), routeKey: z.string() }),
+  z.object({ tripId: z.uuid(), outcome: outcomeSchema }),
+]);
 
 /** How a trip stands. */
 export type Standing = z.infer<typeof standingSchema>;
+
+/** A part is missing if it was never written, or can't be read. */
+interface SavedParts {
+  trip?: ActiveTrip;
+  standing?: Standing;
+  outcome?: TripOutcome;
+}
 
 /**
  * Keeps the active trip on disk. The route is large and written once; the standing is small and
  * written often. A key ties the two, since the process can die between their writes.
  */
 export interface SavedTrip {
-  /** Either part is null if it was never written, or can't be read. */
-  load(tripId: string): Promise<{ trip: ActiveTrip | null; standing: Standing | null }>;
+  load(tripId: string): Promise<SavedParts>;
   saveRoute(trip: ActiveTrip): void;
   saveStanding(tripId: string, standing: Standing): void;
+  /** Erases every position. The outcome stays, in case the trip's own record is never written. */
+  close(tripId: string, outcome: TripOutcome): void;
   clear(): void;
 }
 
@@ -72,9 +89,10 @@ export function createSavedTrip(context: StoreContext): SavedTrip {
   return {
     async load(tripId) {
       const [route, progress] = await Promise.all([routeSlot.read(), progressSlot.read()]);
-      const trip = route?.trip.id === tripId ? route.trip : null;
+      const trip = route?.trip.id === tripId ? route.trip : undefined;
       if (route && trip) routeKey ||= route.routeKey;
-      if (progress?.tripId !== tripId) return { trip, standing: null };
+      if (progress?.tripId !== tripId) return { trip };
+      if ("outcome" in progress) return { outcome: progress.outcome };
       const isOfRoute = progress.routeKey === route?.routeKey;
       const bookmark = isOfRoute ? progress.bookmark : offItsRoute(progress.bookmark);
       return { trip, standing: { ...progress, bookmark } };
@@ -84,6 +102,10 @@ export function createSavedTrip(context: StoreContext): SavedTrip {
       routeSlot.write({ routeKey, trip });
     },
     saveStanding: (tripId, standing) => progressSlot.write({ ...standing, tripId, routeKey }),
+    close(tripId, outcome) {
+      progressSlot.write({ tripId, outcome });
+      routeSlot.write(null);
+    },
     clear() {
       routeSlot.write(null);
       progressSlot.write(null);

@@ -92,6 +92,12 @@ test("Start names the first turn at once if it is already due", async () => {
   }
 });
 
+test("a turn at the very start of the route is still spoken", async () => {
+  const route = routeThrough("0,0 0,1 900,1", { steps: { 1: { pointIndex: 0 } } });
+  const phone = await startTrip(route);
+  assert.deepEqual(phone.spoken, ["Set off onto Street 0, then turn right onto Street 1"]);
+});
+
 test("a batch of fixes, repeated and out of order, speaks only what is due at its end", async () => {
   const phone = await startTrip(ROUTE);
   const batch = Array.from({ length: 96 }, (_, index) => phone.nextFix([0, (index + 1) * 14]));

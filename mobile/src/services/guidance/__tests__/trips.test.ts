@@ -109,6 +109,19 @@ test("a trip whose route can't be read back is closed with the distance that it 
   assert.deepEqual([phone.state().trip, phone.record().state, phone.balance()], [null, "ended", 4]);
 });
 
+test("an arrival that could not be written is credited at the next launch", async () => {
+  const killed = await startTrip(ROUTE);
+  const { storage } = killed.services;
+  const { setItem } = storage;
+  storage.setItem = (key, value) =>
+    key === "elseway.trips" ? Promise.reject(new Error("Disk full")) : setItem(key, value);
+  await killed.go(ROUTE);
+  const phone = await relaunch(killed);
+  assert.equal(phone.balance(), 0);
+  await phone.guidance.restore();
+  assert.deepEqual([phone.record(), phone.balance()], [killed.record(), 5]);
+});
+
 test("killed between saving a new route and its progress, the trip keeps its distance", async () => {
   const killed = await startTrip(ROUTE);
   const { items } = killed.services.storage;

@@ -2,7 +2,7 @@ import type { LatLng, RouteOption, TravelMode } from "@elseway/shared";
 import { lineOf } from "@/lib/guidance/line";
 import { REROUTING_TEXT } from "@/lib/guidance/speechText";
 import type { Api } from "@/services/types";
-import { openSimulatedPhone } from "../../dev/test/simulatedPhone";
+import { openSimulatedPhone } from "./simulatedPhone";
 
 const NOISE_METERS = 5;
 /** No simulated traveller is slower, so a trip that takes longer is stuck. */
