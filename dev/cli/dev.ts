@@ -18,10 +18,6 @@ Starts the API and the app on the region that is loaded, or else on the sample t
 Reads DATABASE_URL, PORT (the API, 4000) and APP_PORT (8081) from the environment or .env.`;
 
 function checkChoice({ region, sample }: RegionChoice): void {
-  // npm keeps an option for itself unless "--" comes before it.
-  if (process.env.npm_config_region || process.env.npm_config_sample) {
-    throw new UsageError('Put "--" before the option, so that npm passes it on.');
-  }
   if (region?.trim() === "") throw new UsageError("--region needs a file or a web address.");
   if (region && sample) throw new UsageError("Give --region or --sample, not both.");
 }

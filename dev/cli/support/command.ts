@@ -8,6 +8,9 @@ type Values<T extends Options> = ReturnType<typeof parseArgs<{ options: T }>>["v
 export class UsageError extends Error {}
 
 function readArguments<T extends Options>(options: T): Values<T> {
+  // npm keeps an option for itself unless "--" comes before it.
+  const kept = Object.keys(options).find((name) => process.env[`npm_config_${name}`]);
+  if (kept) throw new UsageError(`Write "-- --${kept}", so that npm passes the option on.`);
   try {
     return parseArgs({ options }).values;
   } catch (error) {
