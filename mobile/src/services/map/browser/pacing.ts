@@ -7,6 +7,11 @@ export class PacedMap extends LibreMap {
   override triggerRepaint(): void {
     this.onRepaintWanted?.();
   }
+
+  /** Has a still map choose its tiles again. Any setter would, but this one disturbs no gesture. */
+  reviewTiles(): void {
+    this.setRenderWorldCopies(this.getRenderWorldCopies());
+  }
 }
 
 export interface Pacer {
@@ -15,7 +20,11 @@ export interface Pacer {
   drawUnseen(): void;
   /** Settles when the next frame may start. */
   nextTurn(): Promise<void>;
+  /** Settles when the renderer has finished the last frame. */
+  finish(): Promise<void>;
   isSlow(): boolean;
+  /** Resizing a map whose context is lost would leave its canvas with no size for good. */
+  hasContext(): boolean;
   /** Software WebGL pays for every pixel, so on a dense screen it draws fewer while in motion. */
   pixelRatio(inMotion: boolean): number;
 }
@@ -64,6 +73,8 @@ export function createPacer(map: PacedMap): Pacer {
 
   return {
     isSlow,
+    hasContext: () => !gl.isContextLost(),
+    finish: async () => void (await timing),
     pixelRatio: (inMotion) => Math.min(devicePixelRatio, software && inMotion ? 1 : Infinity),
     draw() {
       const startMs = performance.now();

@@ -64,6 +64,7 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
   let adjustedFor: MapViewProps | null = null;
   let puck: PuckPose | null = null;
   let cameraMovedMs = 0;
+  let restZoom = map.getZoom();
   /** Null while the element is hidden or has no parent. */
   let size: ViewSize | null = null;
   const is = {
@@ -145,6 +146,8 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     if (is.stale) {
       is.stale = false;
       pacer.draw();
+      // New labels make MapLibre ask for one more frame, which without fading is the same again.
+      is.stale &&= !map.loaded() || map.isMoving();
     }
     placePuck(wanted, puck);
     mirror("world", wanted.id);
@@ -170,6 +173,10 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     const coarse = map.getPixelRatio() !== pacer.pixelRatio(false);
     if (coarse) await until(() => rested() || hasWork(), Infinity);
     is.inMotion &&= coarse && !rested();
+    if (is.inMotion || map.getZoom() === restZoom) return;
+    // The labels of the zoom that was left stay up until the tiles are next chosen.
+    restZoom = map.getZoom();
+    map.reviewTiles();
   }
 
   async function run(): Promise<void> {
@@ -182,6 +189,7 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
         if (!is.styled || !size || !world) return;
         await drawFrame(size, world);
         if (isLoaded()) await comeToRest();
+        if (!hasWork() && pacer.isSlow()) await pacer.finish();
       } while (hasWork());
       mirror("idle", is.stocked && world.id === view.worldId && isLoaded());
     } finally {
@@ -198,7 +206,11 @@ export function createStage({ tiles, files }: Supplies, firstView: MapViewProps)
     const { clientWidth: width, clientHeight: height } = element;
     size = width > 0 && height > 0 ? { width, height } : null;
     const canvas = map.getCanvas();
-    if (size && is.styled && (canvas.clientWidth !== width || canvas.clientHeight !== height)) {
+    if (
+      size &&
+      pacer.hasContext() &&
+      (canvas.clientWidth !== width || canvas.clientHeight !== height)
+    ) {
       map.resize();
       // A resized canvas is blank, and the browser is about to paint it.
       if (outfit) pacer.draw();

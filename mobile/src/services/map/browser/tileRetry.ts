@@ -1,5 +1,6 @@
-import type { Map as LibreMap, MapSourceDataEvent } from "maplibre-gl";
+import type { MapSourceDataEvent } from "maplibre-gl";
 import { SOURCES } from "@/lib/map/styleContract";
+import type { PacedMap } from "./pacing";
 import { RETRY_MS, type TileStore } from "./tileStore";
 
 type MapError = { error: unknown } & Partial<Pick<MapSourceDataEvent, "sourceId" | "tile">>;
@@ -9,7 +10,7 @@ type MapError = { error: unknown } & Partial<Pick<MapSourceDataEvent, "sourceId"
  * until it answers, and then has the map ask again for every tile that it is missing.
  */
 export function retryFailedTiles(
-  map: LibreMap,
+  map: PacedMap,
   tiles: TileStore,
   template: () => string[] | undefined,
 ): void {
@@ -35,7 +36,7 @@ export function retryFailedTiles(
     if (sourceId !== SOURCES.streets || !tile) return console.error(error);
     failed.set(tile.tileID.canonical.key, tile.tileID.canonical);
     timer ??= setTimeout(retry, RETRY_MS);
-    // Setting this, unchanged, makes a still map look for a coarser tile to draw in the gap.
-    map.setRenderWorldCopies(map.getRenderWorldCopies());
+    // A coarser tile may be at hand to fill the gap.
+    map.reviewTiles();
   });
 }
