@@ -1,3 +1,4 @@
+import type { LatLng } from "@elseway/shared";
 import type { Locator, Page } from "@playwright/test";
 import type { Settings } from "@/lib/records";
 import type { Rig } from "../dev/rig";
@@ -27,6 +28,8 @@ export class Phone {
   constructor(
     readonly page: Page,
     private readonly appUrl: string,
+    /** Where the user is put, in place of the region's centre. */
+    private readonly start?: LatLng,
   ) {
     this.screen = page.getByTestId("phone");
     this.map = page.getByTestId("map-phone");
@@ -37,12 +40,13 @@ export class Phone {
     await this.page.goto(Object.assign(new URL(this.appUrl), { pathname: path }).href);
   }
 
-  /** Opens on the map as a subscriber, with the simulator paused at the region's centre. */
+  /** Opens on the map as a subscriber, with the simulator paused. */
   async open(): Promise<void> {
     await this.visit("/");
     await this.button("Where to? Search").waitFor();
     await this.page.waitForFunction(() => elseway.runtime.stores.device.getState().fix);
     await this.simulate({ paused: true });
+    if (this.start) await this.putAt(this.start);
   }
 
   control(role: Role, name: string | RegExp): Locator {
@@ -119,6 +123,10 @@ export class Phone {
 
   async setOffline(offline: boolean): Promise<void> {
     await this.page.evaluate((to) => elseway.panel.setState({ offline: to }), offline);
+  }
+
+  putAt(point: LatLng): Promise<void> {
+    return this.page.evaluate((at) => elseway.simulator.putAt(at), point);
   }
 
   travel(seconds: number): Promise<void> {

@@ -126,7 +126,6 @@ test("clearing History keeps mileage and saved places", async ({ phone }) => {
 
 test("without location the map asks for it and search works; outside the region it says so", async ({
   phone,
-  page,
 }) => {
   await phone.open();
   await phone.simulate({
@@ -138,7 +137,7 @@ test("without location the map asks for it and search works; outside the region 
   await phone.travel(1);
   await expect(phone.button("Start")).toBeVisible();
 
-  await page.evaluate(() => elseway.simulator.putAt({ lat: 10, lng: 10 }));
+  await phone.putAt({ lat: 10, lng: 10 });
   await phone.control("radio", "Cycle").click();
   await expect(phone.text("Outside the mapped region")).toBeVisible();
   await expect(phone.button("Retry")).toBeHidden();
