@@ -1,4 +1,5 @@
 import { metersBetween, type LatLng } from "@elseway/shared";
+import { clamp } from "./line";
 import { ARRIVAL_METERS } from "./rules";
 import type { Track } from "./track";
 
@@ -30,28 +31,41 @@ export function metersSinceMark({ mark }: Odometer, fix: Mark): number {
   return meters > LEAST_MOVE_METERS && meters > noiseMeters ? meters : 0;
 }
 
+/** Of the route before the first fix, only what its speed could have covered since Start counts. */
+function firstCount(odometer: Odometer, before: Track, after: Track, mark: Mark): Odometer {
+  if (after.fit === "none") return { meters: odometer.meters, countedMeters: null, mark };
+  const { alongMeters, speedMps, placedAtMs } = after.position;
+  const possibleMeters = (speedMps * Math.max(0, placedAtMs - before.position.placedAtMs)) / 1000;
+  const gainMeters = clamp(
+    alongMeters - (odometer.countedMeters ?? alongMeters),
+    0,
+    possibleMeters,
+  );
+  return { meters: odometer.meters + gainMeters, countedMeters: alongMeters, mark };
+}
+
 export function count(odometer: Odometer, before: Track, after: Track, fix: Mark): Odometer {
   const { status, fit, position } = after;
   const here = { lat: fix.lat, lng: fix.lng, accuracyMeters: fix.accuracyMeters };
-  const unmoved = odometer.mark ? odometer : { ...odometer, mark: here };
-  if (status === "on" && fit === "none") return unmoved;
+  if (!odometer.mark) return firstCount(odometer, before, after, here);
+  if (status === "on" && fit === "none") return odometer;
 
   if (status === "on" && fit !== "rejoined" && odometer.countedMeters !== null) {
     const gainMeters = position.alongMeters - odometer.countedMeters;
     return gainMeters > 0
       ? { meters: odometer.meters + gainMeters, countedMeters: position.alongMeters, mark: here }
-      : unmoved;
+      : odometer;
   }
 
   const movedMeters = metersSinceMark(odometer, fix);
   if (status !== "on") {
-    const mark = movedMeters > 0 ? here : unmoved.mark;
+    const mark = movedMeters > 0 ? here : odometer.mark;
     return { meters: odometer.meters + movedMeters, countedMeters: null, mark };
   }
 
   // Back on the route, a move too small to trust by itself counts as far as the route bears it out.
   const borneOutMeters = Math.min(
-    metersBetween(odometer.mark ?? here, here),
+    metersBetween(odometer.mark, here),
     position.alongMeters - before.position.alongMeters,
   );
   const meters = odometer.meters + Math.max(movedMeters, borneOutMeters);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { metersBetween } from "@elseway/shared";
-import { at, routeThrough, type Spot } from "../../../../test/gridRoutes";
+import { at, routeThrough, spots, type Spot } from "../../../../test/gridRoutes";
 import { assertNear, relaunch, settle, startTrip } from "./testPhone";
 
 const STAIRCASE = "0,0 0,500 200,500 200,700 400,700 400,2000";
@@ -214,10 +214,10 @@ test("scenario 21: after one trip and into another, locking and unlocking change
 });
 
 test("scenario 27: 20 minutes standing with jitter covers under 30 m", async () => {
-  for (const device of DEVICES) {
-    for (const east of [0, 80]) {
+  for (const device of [{ speedMps: 0 }, { speedMps: -1 }, { speedMps: 0.8, heading: 40 }]) {
+    for (const spot of spots("0,0 80,0 0,28 0,150 0,400")) {
       const phone = await startTrip(STAIRCASE, { offline: true });
-      await phone.stand([east, 0], 1200, { ...device, jitter: 3 });
+      await phone.stand(spot, 1200, { ...device, jitter: 3 });
       assert.ok(phone.progress().drivenMeters < 30, `${phone.progress().drivenMeters} m`);
     }
   }

@@ -187,6 +187,18 @@ test("scenario 14: once the route is swapped, nothing more of the old one is spo
   ]);
 });
 
+test("scenario 14: a swap that is not announced still stops the sentence under way", async () => {
+  const phone = await underWay();
+  phone.answerWith("100,322 100,900 1000,900 1000,3000");
+  await phone.go("100,280 100,322");
+  phone.services.speech.outcome = () => new Promise(() => {});
+  await phone.go("100,322 100,420");
+  assert.deepEqual([phone.state().speaking, phone.services.speech.stops], [true, 0]);
+  phone.answerWith("200,462 200,3000 1000,3000");
+  await phone.go("200,420 200,462");
+  assert.deepEqual([phone.state().speaking, phone.services.speech.stops], [false, 1]);
+});
+
 test("scenario 29: with timers and the clock frozen, prompts and reroutes still happen", async () => {
   const phone = await startTrip("0,0 0,1000 1000,1000");
   const startMs = phone.services.clock.nowMs();
