@@ -5,26 +5,24 @@ import pg from "pg";
 export class SetupError extends Error {}
 
 const UNREACHABLE_CODE =
-  /^(ECONN|ENOENT|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|08|57P0|53300)/;
+  /^(ECONN|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|08|57P0|53300)/;
 const UNREACHABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
 /** The driver's own error. Drizzle's wrapper quotes the query's parameters; this does not. */
-export function driverError(error: unknown): Error & { code?: string } {
+export function driverError(error: unknown): NodeJS.ErrnoException {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return cause instanceof Error ? cause : new Error(String(cause));
 }
 
 /** Whether a query failed because the server is down, restarting or out of connections. */
 export function isDatabaseUnreachable(error: unknown): boolean {
-  const { code = "", message } = driverError(error);
-  return UNREACHABLE_CODE.test(code) || UNREACHABLE_MESSAGE.test(message);
+  const { code = "", syscall, message } = driverError(error);
+  return syscall === "connect" || UNREACHABLE_CODE.test(code) || UNREACHABLE_MESSAGE.test(message);
 }
 
 function adviceFor(error: unknown, url: string): string | undefined {
   const { code, message } = driverError(error);
-  if (code === "ERR_INVALID_URL" || !/^postgres(ql)?:\/\//.test(url)) {
-    return "DATABASE_URL is not a PostgreSQL address. Write it as postgresql://USER:PASSWORD@HOST:5432/NAME.";
-  }
+
   const { host, port, user, database } = new pg.Client(url);
   if (isDatabaseUnreachable(error)) {
     return (

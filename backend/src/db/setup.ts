@@ -3,13 +3,21 @@ import { sql } from "drizzle-orm";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { withDatabase, type Database } from "./client";
-import { driverError, explainDatabaseError } from "./errors";
+import { driverError, explainDatabaseError, SetupError } from "./errors";
 import { LOCKS } from "./locks";
 import { siblingDatabaseUrl } from "./url";
 
 const MIGRATIONS_FOLDER = fileURLToPath(new URL("../../drizzle", import.meta.url));
 const NO_SUCH_DATABASE = "3D000";
 const CREATED_BY_ANOTHER = ["42P04", "23505"];
+
+function checkAddress(url: string): void {
+  // PostgreSQL allows a user with no host, and the URL standard does not.
+  if (/^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace("@/", "@host/"))) return;
+  throw new SetupError(
+    "DATABASE_URL is not a PostgreSQL address. Write it as postgresql://USER:PASSWORD@HOST:5432/NAME.",
+  );
+}
 
 async function createDatabaseIfMissing(url: string): Promise<void> {
   try {
@@ -39,6 +47,7 @@ async function migrateInTurn(db: Database): Promise<void> {
  * server, a missing role or missing PostGIS is a SetupError that says what to do.
  */
 export async function prepareDatabase(url: string): Promise<void> {
+  checkAddress(url);
   try {
     await createDatabaseIfMissing(url);
     await withDatabase(url, migrateInTurn, { max: 1 });

@@ -3,7 +3,7 @@ import { project } from "../db/mercator";
 import { lookupAround, type Plan } from "./plan";
 import { WEIGHT, type Candidate, type Viewpoint } from "./ranking";
 
-const CANDIDATES_PER_PLAN = 25;
+const CANDIDATES_PER_PLAN = 20;
 const KM_PER_DEGREE = 111.2;
 
 export interface Found {
@@ -17,8 +17,8 @@ function statementFor(regionId: number): string {
     select plan.number::int as "planNumber", id, type, name, address, lat, lng, category, kind, rank,
       provider_id as "providerId", search_names as "searchNames",
       array_to_string(tsvector_to_array(terms), ' ') as terms
-    from unnest($1::tsquery[], $2::tsquery[], $3::tsquery[], $4::boolean[])
-      with ordinality as plan (lookup, filter, whole, wants_street, number),
+    from unnest($1::tsquery[], $2::tsquery[], $3::tsquery[], $4::tsquery[], $5::boolean[])
+      with ordinality as plan (lookup, filter, whole, exact, wants_street, number),
     lateral (
       select * from places
       where region_id = ${regionId} and terms @@ plan.lookup
@@ -26,8 +26,9 @@ function statementFor(regionId: number): string {
         and (type = 'street' or not plan.wants_street)
       order by
         case when type = 'address' or terms @@ plan.whole then ${WEIGHT.share} else 0 end
+        + case when terms @@ plan.exact then ${WEIGHT.wholeName * 2}::float8 else 0 end
         - ${WEIGHT.importance / 100}::float8 * rank
-        - $5 * ln(1 + sqrt(((lat - $6) * ${KM_PER_DEGREE}) ^ 2 + ((lng - $7) * $8) ^ 2)) desc
+        - $6 * ln(1 + sqrt(((lat - $7) * ${KM_PER_DEGREE}) ^ 2 + ((lng - $8) * $9) ^ 2)) desc
       limit ${CANDIDATES_PER_PLAN}
     ) as place`;
 }
@@ -51,6 +52,7 @@ export async function findCandidates(
       lookups,
       plans.map(({ filter }) => filter),
       plans.map(({ wholeName, kind }) => [wholeName, kind].filter(Boolean).join("|") || null),
+      plans.map(({ exactName }) => exactName),
       plans.map(({ reading }) => reading.wantsStreet ?? false),
       distanceWeight,
       position.lat,

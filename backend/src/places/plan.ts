@@ -1,6 +1,6 @@
 /** Turns a reading into full-text queries. Terms hold only letters, digits and "/", so none needs quoting. */
 import { WORLD_WIDTH, type XY } from "../db/mercator";
-import type { QueryWord, Reading } from "./readings";
+import type { QueryWord, Reading } from "./query";
 import { cellTerm, FIELDS, LANDMARK_TERM, nameLengthTerm, type Field } from "./terms";
 import type { Vocabulary } from "./vocabulary";
 
@@ -12,6 +12,8 @@ export interface Plan {
   lookup: string;
   /** Matches a place whose name is the typed words and no more. */
   wholeName: string | undefined;
+  /** The same, with each word just as it was typed. */
+  exactName: string;
   /** Matches a place of a kind that was asked for. */
   kind: string | undefined;
   /** Too many places may match to weigh them all. */
@@ -75,6 +77,7 @@ export function planFor(reading: Reading, vocabulary: Vocabulary): Plan | undefi
     filter: allOf(choices),
     lookup: allOf(choices.filter(({ places }) => places <= fewest * INDEX_ENTRIES_PER_ROW)),
     wholeName: inName.every(({ places }) => places > 0) ? `${allOf(inName)}&${length}` : undefined,
+    exactName: [...needed.map(({ typed }) => FIELDS.name + typed), length].join("&"),
     kind: kind.places > 0 ? kind.query : undefined,
     isCommon: fewest * SHARE_LEFT_BY_WORD ** (needed.length - 1) > MAX_PLACES_WEIGHED,
   };

@@ -1,7 +1,7 @@
 import { metersBetween, type LatLng, type Place } from "@elseway/shared";
 import type { PlaceType } from "../db/schema";
 import { MIN_PREFIX } from "./plan";
-import type { QueryWord, Reading } from "./readings";
+import type { QueryWord, Reading } from "./query";
 import { FIELDS, type Field } from "./terms";
 import { isFiller } from "./words";
 
@@ -29,6 +29,12 @@ export const WEIGHT = {
 /** A word found only in a place's address is worth this share of one in its name. */
 const ADDRESS_WORTH = 0.8;
 const FILLER_WEIGHT = 0.1;
+const OTHER_NAME_PENALTY = 0.25;
+const MIN_FIT_OF_WHOLE_KIND = 0.9;
+const PART_KIND_SHARE = 0.6;
+/** Beyond this rank come the stops and signs that borrow the name of what people really want. */
+const NAMESAKE_RANK = 80;
+const NAMESAKE_PENALTY_PER_RANK = 0.04;
 
 export interface Viewpoint {
   position: LatLng;
@@ -49,8 +55,13 @@ function fitOf({ typed, meanings, isUnfinished }: QueryWord, word: string, field
 /** How well each typed word is found in one field. */
 function fitsIn(field: Field, words: QueryWord[], { terms }: Candidate): number[] {
   const mark = FIELDS[field];
-  const present = terms.filter((term) => term.startsWith(mark)).map((t) => t.slice(mark.length));
-  return words.map((word) => Math.max(0, ...present.map((other) => fitOf(word, other, field))));
+  const fits = words.map(() => 0);
+  for (const term of terms) {
+    if (!term.startsWith(mark)) continue;
+    const present = term.slice(mark.length);
+    words.forEach((word, i) => (fits[i] = Math.max(fits[i], fitOf(word, present, field))));
+  }
+  return fits;
 }
 
 function meanFit(words: QueryWord[], fits: number[]): number {
@@ -60,6 +71,10 @@ function meanFit(words: QueryWord[], fits: number[]): number {
 
 function weightOf(words: string[]): number {
   return words.reduce((sum, word) => sum + (isFiller(word) ? FILLER_WEIGHT : 1), 0);
+}
+
+function shareTyped(words: QueryWord[], name: string): number {
+  return Math.min(1, words.reduce((sum, { typed }) => sum + typed.length + 1, -1) / name.length);
 }
 
 function matchName(words: QueryWord[], name: string[], elsewhere: number[]): Match {
@@ -73,15 +88,24 @@ function matchName(words: QueryWord[], name: string[], elsewhere: number[]): Mat
   const isWhole =
     taken.length > 0 && name.every((word, at) => taken.includes(at) || isFiller(word));
   const isInOrder = taken.length > 0 && taken.every((at, i) => i === 0 || at > taken[i - 1]);
+
   const startsName = name.slice(0, taken[0]).every(isFiller);
   return {
     isWhole,
     score:
       WEIGHT.fit * meanFit(words, fits) +
       (WEIGHT.share * weightOf(taken.map((at) => name[at]))) / weightOf(name) +
-      (isWhole ? WEIGHT.wholeName : 0) +
+      (isWhole ? WEIGHT.wholeName * shareTyped(words, name.join(" ")) : 0) +
       (isInOrder ? WEIGHT.order / (startsName ? 1 : 2) : 0),
   };
+}
+
+/** "Pharmacy" describes a pharmacy as fully as its name does; "pharm" and "pharmacy soho" less so. */
+function matchKind(words: QueryWord[], asKind: number[], outsideName: number[]): Match {
+  const fit = meanFit(words, outsideName);
+  const isWhole = meanFit(words, asKind) >= MIN_FIT_OF_WHOLE_KIND;
+  const share = isWhole ? WEIGHT.share + WEIGHT.wholeName : WEIGHT.share * PART_KIND_SHARE;
+  return { isWhole, score: fit > 0 ? WEIGHT.fit * fit + share : 0 };
 }
 
 /** How well the text describes a place, by its best name or by its kind. */
@@ -92,14 +116,14 @@ export function matchOf(candidate: Candidate, { words, penalty }: Reading): Matc
   const elsewhere = kind.map((fit, i) =>
     Math.max(fit, ADDRESS_WORTH * number[i], ADDRESS_WORTH * address[i]),
   );
-  const names = candidate.searchNames.split("|");
-  const matches = names.map((name) => matchName(words, name.split(" "), elsewhere));
+  const matches = candidate.searchNames.split("|").map((name, index) => {
+    const match = matchName(words, name.split(" "), elsewhere);
+    // A city has a name in every language, so a few letters of one say very little.
+    const doubt = index === 0 ? 0 : OTHER_NAME_PENALTY + 2 * (1 - shareTyped(words, name));
+    return { ...match, score: match.score - doubt };
+  });
+  if (kind.some((fit) => fit > 0)) matches.push(matchKind(words, kind, elsewhere));
 
-  const fitAsKind = kind.some((fit) => fit > 0) ? meanFit(words, elsewhere) : 0;
-  if (fitAsKind > 0) {
-    const score = WEIGHT.fit * fitAsKind + WEIGHT.share + WEIGHT.wholeName;
-    matches.push({ isWhole: true, score });
-  }
   const best = matches.reduce((a, b) => (b.score > a.score ? b : a));
   return { ...best, score: best.score - penalty };
 }
@@ -107,5 +131,8 @@ export function matchOf(candidate: Candidate, { words, penalty }: Reading): Matc
 /** How likely a place is to be wanted, whatever was typed. */
 export function standingOf(candidate: Candidate, from: Viewpoint): number {
   const km = metersBetween(from.position, candidate) / 1000;
-  return WEIGHT.importance * (1 - candidate.rank / 100) - from.distanceWeight * Math.log1p(km);
+  const namesake = NAMESAKE_PENALTY_PER_RANK * Math.max(0, candidate.rank - NAMESAKE_RANK);
+  return (
+    WEIGHT.importance * (1 - candidate.rank / 100) - namesake - from.distanceWeight * Math.log1p(km)
+  );
 }

@@ -5,13 +5,7 @@ import type { Region } from "../region/region";
 import { findCandidates, type Found } from "./candidates";
 import { cellWidth, planFor } from "./plan";
 import { matchOf, standingOf, WEIGHT, type Candidate, type Match, type Viewpoint } from "./ranking";
-import {
-  looseReadings,
-  partialReadings,
-  plainReadings,
-  queryWords,
-  type Reading,
-} from "./readings";
+import { Query, type Reading } from "./query";
 import { CELL_ZOOM } from "./terms";
 import { loadVocabulary } from "./vocabulary";
 
@@ -19,19 +13,24 @@ export type PlaceSearch = (text: string, position?: LatLng) => Promise<FoundPlac
 
 interface Scored extends Match {
   candidate: Candidate;
+  standing: number;
 }
 
 const MAX_RESULTS = 10;
 const MAX_PLANS = 12;
 /** With fewer results than this, and no whole name among them, the text may have a slip in it. */
 const FEW_RESULTS = 5;
+/** A place that matches the text this much worse than another is noise, however near it is. */
+const MAX_SCORE_BEHIND = 3;
 /** A common word is sought in ever larger cells, and at last everywhere. */
 const CELL_ZOOMS = [CELL_ZOOM, CELL_ZOOM - 2, CELL_ZOOM - 5, undefined];
 
 function bestOf(scored: Scored[]): Candidate[] {
-  const byId = new Map<string, Candidate>();
-  scored.sort((a, b) => b.score - a.score || (a.candidate.id < b.candidate.id ? -1 : 1));
-  for (const { candidate } of scored) byId.set(candidate.id, candidate);
+  const lowest = Math.max(...scored.map(({ score }) => score)) - MAX_SCORE_BEHIND;
+  const ranked = scored
+    .filter(({ score }) => score >= lowest)
+    .sort((a, b) => b.score + b.standing - (a.score + a.standing));
+  const byId = new Map(ranked.map(({ candidate }) => [candidate.id, candidate]));
   return [...byId.values()].slice(0, MAX_RESULTS);
 }
 
@@ -51,25 +50,26 @@ export async function createPlaceSearch(db: Database, region: Region): Promise<P
       const close = batch.filter(({ candidate }) => unitsApart(project(candidate), here) < reach);
       plans = close.length < FEW_RESULTS ? plans.filter((plan) => plan.isCommon) : [];
     }
-    return found.map(({ candidate, plan }) => {
-      const { score, isWhole } = matchOf(candidate, plan.reading);
-      return { candidate, isWhole, score: score + standingOf(candidate, from) };
-    });
+    return found.map(({ candidate, plan }) => ({
+      ...matchOf(candidate, plan.reading),
+      candidate,
+      standing: standingOf(candidate, from),
+    }));
   }
 
   return async (text, position) => {
-    const words = queryWords(text);
-    if (words.length === 0) return [];
+    const query = new Query(text, vocabulary);
+    if (query.isEmpty) return [];
     const from: Viewpoint = position
       ? { position, distanceWeight: WEIGHT.distance }
       : { position: region.center, distanceWeight: WEIGHT.distanceFromCenter };
 
-    const scored = await answer(plainReadings(words, vocabulary), from);
+    const scored = await answer(query.plainReadings(), from);
     if (scored.length < FEW_RESULTS && !scored.some(({ isWhole }) => isWhole)) {
-      scored.push(...(await answer(looseReadings(words, vocabulary), from)));
+      scored.push(...(await answer(query.looseReadings(), from)));
     }
     if (scored.length === 0) {
-      scored.push(...(await answer(partialReadings(text, vocabulary), from)));
+      scored.push(...(await answer(query.partialReadings(), from)));
     }
     return bestOf(scored).map(({ type, rank, searchNames, terms, ...place }) => ({
       ...place,

@@ -4,10 +4,10 @@ import { cheapest } from "./groups";
 import { isStreet, roadStyleOf, type RoadStyle } from "./layers/classify";
 import type { Tags } from "./osm/extract";
 import type { Feature } from "./osm/features";
-import { middlemost, pointsAlong } from "./shapes";
+import { middlemost, pointsAlong, widen } from "./shapes";
 
-/** A town with no road this near lies outside the extract, which holds only its name. */
-const COVERED_WITHIN_METERS = 2000;
+/** What lies further out was dragged in by a ferry or a boundary, and cannot be reached. */
+const COVERED_MARGIN_METERS = 500;
 
 /** How much further from the town's centre a main road may be, and still be the better start. */
 function handicapMeters(road: RoadStyle, tags: Tags): number {
@@ -40,8 +40,10 @@ export class RoadCoverage {
     return boundsOf(this.corners);
   }
 
-  covers(position: XY): boolean {
-    return this.starts.some(({ point }) => metersApart(point, position) < COVERED_WITHIN_METERS);
+  /** Makes the test of whether a position is among the roads that have been added. */
+  insideTest(): (position: XY) => boolean {
+    const [west, south, east, north] = widen(this.box, COVERED_MARGIN_METERS);
+    return ([x, y]) => x >= west && x <= east && y >= south && y <= north;
   }
 
   /** Where a drive can start near a position, or else near the middle of the roads. */

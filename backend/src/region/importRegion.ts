@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { access, constants, mkdir, rm } from "node:fs/promises";
+import { access, constants, mkdir, rm, symlink } from "node:fs/promises";
 import { resolve } from "node:path";
 import { sql } from "drizzle-orm";
 import { withDatabase, type Database } from "../db/client";
@@ -12,7 +12,7 @@ import { envelope } from "./layers/sea";
 import { loadExtract, type LoadedExtract, type ReportProgress } from "./loadExtract";
 import { openExtract } from "./osm/extract";
 import { currentRegion, graphFolderOf, type Region } from "./region";
-import { download, downloadPathOf, isUrl, sourceName } from "./source";
+import { download, workingPathOf, isUrl, sourceName } from "./source";
 import { publishRegion, removeUnusedRegions, stageRegion, stopStagingQueries } from "./staging";
 
 export interface ImportOptions {
@@ -31,13 +31,15 @@ interface Job extends Pick<ImportOptions, "source" | "databaseUrl" | "dataDir"> 
   report: ReportProgress;
 }
 
-async function takeImportLock(db: Database): Promise<void> {
-  const { rows } = await db.execute<{ taken: boolean }>(
-    sql`select pg_try_advisory_lock(${LOCKS.import}, 0) as taken`,
+/** Its holder may take it again. Returns the server process that holds it. */
+async function takeImportLock(db: Database): Promise<number> {
+  const { rows } = await db.execute<{ taken: boolean; holder: number }>(
+    sql`select pg_try_advisory_lock(${LOCKS.import}, 0) as taken, pg_backend_pid() as holder`,
   );
   if (!rows[0].taken) {
     throw new SetupError("Another import is running on this database. Wait for it to finish.");
   }
+  return rows[0].holder;
 }
 
 async function prepareDataDir(dataDir: string): Promise<void> {
@@ -52,16 +54,20 @@ async function prepareDataDir(dataDir: string): Promise<void> {
 }
 
 async function fetchSource({ source, dataDir, version, signal, report }: Job): Promise<string> {
-  if (!isUrl(source)) return resolve(source);
-  const path = downloadPathOf(dataDir, version);
+  const path = workingPathOf(dataDir, version);
+  if (!isUrl(source)) {
+    // Valhalla tells a file's format from its name, so it is given one that it knows.
+    await symlink(resolve(source), path);
+    return resolve(source);
+  }
   await download(source, path, signal, (fraction) => report("Downloading", fraction));
   return path;
 }
 
 /** Fills the staged tables while Valhalla builds the graph. Neither is running when it returns. */
 async function build(staged: Database, job: Job): Promise<LoadedExtract & Customs> {
-  const pbfPath = await fetchSource(job);
-  const extract = await openExtract(pbfPath, sourceName(job.source));
+  const pbfPath = workingPathOf(job.dataDir, job.version);
+  const extract = await openExtract(await fetchSource(job), sourceName(job.source));
   const finished = new AbortController();
   let graphFailure: Promise<Error | void> | undefined;
   try {
@@ -83,11 +89,11 @@ async function build(staged: Database, job: Job): Promise<LoadedExtract & Custom
     finished.abort();
     await graphFailure;
     await extract.close();
-    await rm(downloadPathOf(job.dataDir, job.version), { force: true });
+    await rm(pbfPath, { force: true });
   }
 }
 
-async function buildAndPublish(db: Database, job: Job): Promise<void> {
+async function buildAndPublish(db: Database, job: Job, lockHolder: number): Promise<void> {
   const { version, signal } = job;
   const id = ((await currentRegion(db, job.dataDir))?.id ?? 0) + 1;
   const staged = await stageRegion(db, job.databaseUrl, { id, version });
@@ -96,6 +102,10 @@ async function buildAndPublish(db: Database, job: Job): Promise<void> {
   try {
     const { extent, numberFirst, ...facts } = await build(staged, job);
     job.report("Indexing");
+    if ((await takeImportLock(db)) !== lockHolder) {
+      // If the server crashed meanwhile, some of the staged rows are gone.
+      throw new SetupError("The connection to PostgreSQL was lost. Run the import again.");
+    }
     const source = sourceName(job.source);
     await publishRegion(db, { ...facts, id, version, source, extent: envelope(extent) }, signal);
   } catch (error) {
@@ -108,14 +118,19 @@ async function buildAndPublish(db: Database, job: Job): Promise<void> {
 }
 
 async function importAlone(db: Database, job: Job): Promise<Region> {
-  await takeImportLock(db);
-  await removeUnusedRegions(db, job.dataDir);
+  // What cannot be removed now is left for the next import, and must not decide this one's result.
+  const tidyUp = (): Promise<void> =>
+    takeImportLock(db)
+      .then(() => removeUnusedRegions(db, job.dataDir))
+      .catch(() => {});
+
+  const lockHolder = await takeImportLock(db);
+  await tidyUp();
   try {
-    await buildAndPublish(db, job);
+    await buildAndPublish(db, job, lockHolder);
     return (await currentRegion(db, job.dataDir))!;
   } finally {
-    // What cannot be removed now is removed by the next import, and must not hide this one's result.
-    await removeUnusedRegions(db, job.dataDir).catch(() => {});
+    await tidyUp();
   }
 }
 

@@ -28,7 +28,7 @@ function inDegrees([west, south, east, north]: Bounds): Bounds {
 export async function loadExtract(
   staged: Database,
   extract: Extract,
-  customs: Customs,
+  { numberFirst }: Customs,
   report: ReportProgress,
 ): Promise<LoadedExtract> {
   const loader = new RowLoader(staged);
@@ -50,11 +50,12 @@ export async function loadExtract(
   if (coverage.isEmpty) throw new SetupError(`${extract.name} holds no roads.`);
 
   report("Listing places, and shaping the sea and the blocks");
+  const isCovered = coverage.insideTest();
   const [extent] = await Promise.all([
     deriveLayers(staged, coverage.box),
-    loadPlaces(loader, gazetteer, customs.numberFirst),
+    loadPlaces(loader, gazetteer.entries(numberFirst), isCovered, numberFirst),
   ]);
-  const town = gazetteer.mainTown((point) => coverage.covers(point));
+  const town = gazetteer.mainTown(isCovered);
   return {
     name: town.name ?? extract.name.replace(/(\.osm)?\.pbf$/i, ""),
     bounds: inDegrees(coverage.box),

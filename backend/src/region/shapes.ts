@@ -1,7 +1,10 @@
-import type { Bounds } from "@elseway/shared";
+import { boundsOf, type Bounds } from "@elseway/shared";
 import polylabel from "polylabel";
 import { metersPerUnit, unitsApart, type XY } from "../db/mercator";
 import { cheapest } from "./groups";
+
+/** About the size of a house, for which the middle is near enough. */
+const SMALL_AREA = 500;
 
 /** Square metres on the ground. */
 export function ringArea(ring: readonly XY[]): number {
@@ -14,7 +17,11 @@ export function ringArea(ring: readonly XY[]): number {
 
 /** A point well inside an area, even one shaped like a horseshoe. */
 export function pointInside(rings: XY[][], area: number): XY {
-  const [x, y] = polylabel(rings, Math.max(1, Math.sqrt(area) / 10));
+  if (area < SMALL_AREA) {
+    const [west, south, east, north] = boundsOf(rings[0]);
+    return [(west + east) / 2, (south + north) / 2];
+  }
+  const [x, y] = polylabel(rings, Math.sqrt(area) / 10);
   return [x, y];
 }
 

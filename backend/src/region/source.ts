@@ -20,8 +20,9 @@ export function sourceName(source: string): string {
   return basename(pathname) || host;
 }
 
-export function downloadPathOf(dataDir: string, version: string): string {
-  return resolve(dataDir, `download-${version}.osm.pbf`);
+/** Where the extract is while it is imported: a download, or a link to the given file. */
+export function workingPathOf(dataDir: string, version: string): string {
+  return resolve(dataDir, `extract-${version}.osm.pbf`);
 }
 
 export async function download(

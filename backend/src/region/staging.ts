@@ -9,7 +9,7 @@ import { openDatabase, type Database } from "../db/client";
 import { LOCKS } from "../db/locks";
 import * as schema from "../db/schema";
 import { graphFolderOf } from "./region";
-import { downloadPathOf } from "./source";
+import { workingPathOf } from "./source";
 
 const { regions, ...partitioned } = schema;
 const TABLES = Object.values(partitioned).map(getTableName);
@@ -91,9 +91,11 @@ export async function removeUnusedRegions(db: Database, dataDir: string): Promis
     const version = name.slice(SCHEMA_PREFIX.length);
     await stopStagingQueries(db, version);
     await rm(graphFolderOf(dataDir, version), { recursive: true, force: true, maxRetries: 3 });
-    await rm(downloadPathOf(dataDir, version), { force: true });
-    // One at a time: a drop locks the parent table, and holding several could deadlock a reader.
-    for (const table of TABLES) await db.execute(`drop table if exists ${name}.${table}`);
+    await rm(workingPathOf(dataDir, version), { force: true });
+    // A drop locks readers out of the parent table, so take one at a time and never wait long.
+    for (const table of TABLES) {
+      await db.execute(`set local lock_timeout = '1s'; drop table if exists ${name}.${table}`);
+    }
     await db.execute(`drop schema ${name} cascade`);
   }
 }

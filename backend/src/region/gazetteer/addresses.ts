@@ -37,10 +37,15 @@ export function* distinctAddresses(doors: Door[], numberFirst: boolean): Generat
   const lineOf = ({ address }: Door): string => streetLine(address, numberFirst)!;
   for (const alike of groupBy(numbered, (door) => lineOf(door).toLowerCase()).values()) {
     for (const same of clusters(alike, ({ point }) => boxAround(point, SAME_ADDRESS_METERS))) {
+      const { number, street } = same[0].address;
+      const otherNumbers = numberWords(number!).filter((other) => other !== number);
       yield {
         type: "address",
         providerId: same[0].providerId,
         name: lineOf(same[0]),
+        otherNames: otherNumbers.map((other) =>
+          streetLine({ number: other, street }, numberFirst)!,
+        ),
         kind: "Address",
         rank: ADDRESS_RANK,
         point: same[0].point,

@@ -39,7 +39,7 @@ export class Gazetteer {
   mainTown(isCovered: (point: XY) => boolean): { name?: string; point?: XY } {
     const town = this.localities
       .filter(({ line }) => line === "town")
-      .sort((a, b) => a.rank - b.rank || b.population - a.population)
+      .sort((a, b) => a.rank - b.rank || b.weight - a.weight)
       .find(({ point }) => isCovered(point));
     return town ?? { name: commonest(this.doors.map(({ address }) => address.town)) };
   }

@@ -31,6 +31,14 @@ function inWords(value: string): string {
   return value[0].toUpperCase() + value.slice(1).replaceAll("_", " ");
 }
 
+function nounFor(key: string, value: string): string {
+  if (value === "yes" || key === "building") return key;
+  if (/^(residential|commercial|retail|industrial)$/.test(value)) return `${value} area`;
+  // "Florist" and "Laundry" stand alone, but "Gift" and "Insurance" do not.
+  const standsAlone = /(ist|ian|[eo]rs?|ent|ing|ry|cy|shop|store|kiosk|company)$/.test(value);
+  return (key === "shop" || key === "office") && !standsAlone ? `${value} ${key}` : value;
+}
+
 function unlistedKindOf(tags: Tags): Kind | undefined {
   const found = Object.entries(RANK_BY_KEY).find(([key]) => tags[key]);
   if (!found) return undefined;
@@ -38,9 +46,14 @@ function unlistedKindOf(tags: Tags): Kind | undefined {
   const value = /^[a-z_]{2,40}/i.exec(tags[key]!)?.[0] ?? "yes";
   if (NOT_DESTINATIONS.has(value)) return undefined;
   const isOutline = key === "building" || key === "landuse";
-  const noun = /^(residential|commercial|retail|industrial)$/.test(value) ? `${value}_area` : value;
-  const kind = inWords(value === "yes" || key === "building" ? key : noun);
-  return { kind, category: "other", rank, keywords: isOutline ? [] : [kind], isOutline };
+  const kind = inWords(nounFor(key, value));
+  return {
+    kind,
+    category: "other",
+    rank,
+    keywords: isOutline || value === "yes" ? [] : [kind, value],
+    isOutline,
+  };
 }
 
 /** What a place is, or undefined if it is not somewhere to go. */
@@ -49,7 +62,9 @@ export function kindOf(mapped: Tags): Kind | undefined {
   const isCoffeeCounter = mapped.amenity === "fast_food" && cuisines.includes("coffee_shop");
   const tags: Tags = isCoffeeCounter ? { ...mapped, amenity: "cafe" } : mapped;
 
-  const fitting = LISTED.filter(({ key, values }) => values.includes(tags[key]!));
+  const fitting = LISTED.filter(({ key, values }) =>
+    values.includes(tags[key]?.split(";", 1)[0] ?? ""),
+  );
   if (fitting.length === 0) return unlistedKindOf(tags);
   // A filling station with a shop is still a filling station.
   const main = fitting.find(({ values }) => values.includes("fuel")) ?? fitting[0];

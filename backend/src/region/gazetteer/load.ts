@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
-import { v5 as uuidFrom } from "uuid";
-import { unproject } from "../../db/mercator";
+import { parse as uuidBytes, v5 as uuidFrom } from "uuid";
+import { unproject, type XY } from "../../db/mercator";
 import { houseNumbers, places, searchTerms } from "../../db/schema";
 import { cellTerm, FIELDS, LANDMARK_RANK, LANDMARK_TERM, nameLengthTerm } from "../../places/terms";
 import { phrasesOf, toWords } from "../../places/words";
@@ -10,10 +10,9 @@ import { groupBy } from "../groups";
 import { labelOf } from "../osm/names";
 import { numberWords } from "./addresses";
 import { streetLine, type Entry } from "./entry";
-import type { Gazetteer } from "./gazetteer";
 
 /** Changing this changes every place's id, and so unlinks the places saved on phones. */
-const PLACE_ID_NAMESPACE = "0d9d3c6e-6f0b-4b0e-9a57-3c1f5e7a2b84";
+const PLACE_ID_NAMESPACE = uuidBytes("0d9d3c6e-6f0b-4b0e-9a57-3c1f5e7a2b84");
 const ENTRIES_PER_TURN = 500;
 const MAX_DRAWN_NUMBER_LENGTH = 9;
 
@@ -85,11 +84,13 @@ function shownColumns(
 /** Fills `places`, `house_numbers` and `search_terms`. */
 export async function loadPlaces(
   loader: RowLoader,
-  gazetteer: Gazetteer,
+  listed: Iterable<Entry>,
+  isCovered: (point: XY) => boolean,
   numberFirst: boolean,
 ): Promise<void> {
   const entries: Entry[] = [];
-  for (const entry of gazetteer.entries(numberFirst)) {
+  for (const entry of listed) {
+    if (!isCovered(entry.point)) continue;
     // The queries that shape the map run meanwhile, and need turns to follow one another.
     if (entries.push(entry) % ENTRIES_PER_TURN === 1) await setImmediate();
   }

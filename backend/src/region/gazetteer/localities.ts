@@ -14,7 +14,8 @@ interface LocalityKind {
 }
 
 export interface Locality extends Entry, LocalityKind {
-  population: number;
+  /** Its population, counted more than once for a capital. */
+  weight: number;
 }
 
 const KINDS = new Map<string | undefined, LocalityKind>([
@@ -33,6 +34,7 @@ const KINDS = new Map<string | undefined, LocalityKind>([
 ]);
 /** A city with more people than this reaches further. */
 const USUAL_CITY_POPULATION = 1_000_000;
+const CAPITAL_WEIGHT = 3;
 
 export function localityOf(feature: Feature, name: string): Locality | undefined {
   const { tags } = feature;
@@ -49,7 +51,7 @@ export function localityOf(feature: Feature, name: string): Locality | undefined
     english: tidy(tags["name:en"]),
     point: positionOf(feature),
     address: {},
-    population,
+    weight: population * (tags.capital === "yes" ? CAPITAL_WEIGHT : 1),
   };
 }
 

@@ -24,6 +24,10 @@ const REACH_METERS = 20;
 /** Mapped once for each platform or side of the road. */
 const STOP_KIND = /^(Station|Metro station|Junction|Ferry terminal|.* stop)$/;
 const STOP_REACH_METERS = 150;
+/** Often named after the place that they serve, but somewhere else to go. */
+const SERVING_KIND = /^(Parking|Fuel|Cash machine|Bike hire|Information|Playground|.*[Ss]tation)$/;
+/** "Tesco Express" is a Tesco. */
+const BRANCH_FORMAT = / (Express|Extra|Metro|Local|Superstore|Supermarket)$/i;
 
 export function poiOf(feature: Feature, mappedName: string | undefined): Poi | undefined {
   const { tags } = feature;
@@ -39,6 +43,8 @@ export function poiOf(feature: Feature, mappedName: string | undefined): Poi | u
     (tags.wikidata || tags.wikipedia ? FAME_BONUS : 0) -
     (feature.area > LARGE_AREA ? LARGE_AREA_BONUS : 0);
   const isDrawn = ownName && rank <= WORST_DRAWN_RANK && !labelStyleOf(feature);
+  const chainNames =
+    ownName && kind.category === "grocery" ? [ownName.replace(BRANCH_FORMAT, "")] : [];
   const reachMeters = STOP_KIND.test(kind.kind) ? STOP_REACH_METERS : REACH_METERS;
   return {
     ...kind,
@@ -46,7 +52,7 @@ export function poiOf(feature: Feature, mappedName: string | undefined): Poi | u
     providerId: providerIdOf(feature),
     name: ownName ?? kind.kind,
     isUnnamed: !ownName,
-    otherNames: otherNamesOf(tags),
+    otherNames: [...otherNamesOf(tags), ...chainNames],
     label: isDrawn ? labelOf(ownName, tags) : undefined,
     rank,
     point,
@@ -60,9 +66,11 @@ function merge([first, ...others]: Poi[]): Poi {
   return others.reduce(
     (kept, other) => ({
       ...kept,
+      ...(other.rank < kept.rank &&
+        !other.isOutline && { kind: other.kind, rank: other.rank, label: other.label }),
       otherNames: [...new Set([...kept.otherNames!, ...other.otherNames!])],
       keywords: [...new Set([...kept.keywords!, ...other.keywords!])],
-      rank: Math.min(kept.rank, other.rank),
+
       entrance: kept.entrance ?? other.entrance,
       address: completeAddress(kept.address, other.address),
     }),
@@ -75,7 +83,7 @@ function mergeNeighbours(neighbours: Poi[]): Poi[] {
   const outlines = neighbours.filter((poi) => poi.isOutline);
   const sorts = groupBy(
     neighbours.filter((poi) => !poi.isOutline),
-    ({ category, kind }) => (category === "other" ? kind : category),
+    ({ category, kind }) => (SERVING_KIND.test(kind) ? kind : category),
   );
   const [main = [], ...lesser] = [...sorts.values()].sort(([a], [b]) => a.rank - b.rank);
   return [[...main, ...outlines], ...lesser].map(merge);

@@ -32,17 +32,18 @@ function cutToSheets(polygon: SQL): SQL {
     where st_area(part.geom) > 0)`;
 }
 
-async function joinWater(staged: Database): Promise<void> {
+async function joinWater(staged: Database, extent: Bounds): Promise<void> {
   await staged.execute(sql`
     with parts as (
       select part.geom, st_clusterdbscan(part.geom, 0, 1) over () as touching
       from shapes, ${polygonsOf(sql`shapes.geom`)} as part where layer = 'water'
     ), bodies as (
-      select (st_dump(st_union(geom))).geom from parts group by touching
+      select (st_dump(st_intersection(st_union(geom), ${envelope(extent)}))).geom
+      from parts group by touching
     )
     insert into shapes (layer, area, geom)
     select 'body', st_area(geom) / cosh(2 * pi() * st_y(st_centroid(geom)) / ${WORLD_WIDTH}) ^ 2, geom
-    from bodies`);
+    from bodies where st_area(geom) > 0`);
   await staged.execute(sql`
     insert into water (sheet, area, geom)
     select cut.sheet, area, cut.geom
@@ -83,7 +84,7 @@ async function makeDepthBands(staged: Database, extent: Bounds): Promise<void> {
 /** Makes `water` and `depth_bands` from the staged shapes, and returns the extent of the map. */
 export async function deriveWater(staged: Database, roadBox: Bounds): Promise<Bounds> {
   const extent = await addSea(staged, roadBox);
-  await joinWater(staged);
+  await joinWater(staged, extent);
   await makeDepthBands(staged, extent);
   return extent;
 }
