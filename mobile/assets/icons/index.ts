@@ -5,5 +5,7 @@ import type { BundledFile } from "../../src/worlds/assetTypes";
 export const APP_ICON_PICTURES: Record<string, BundledFile> = {
   "afterglow-dart": require("./afterglow-dart-small.jpg"),
   "afterglow-sundown": require("./afterglow-sundown-small.jpg"),
+  "cobblestack-island": require("./cobblestack-island-small.jpg"),
+  "cobblestack-turn": require("./cobblestack-turn-small.jpg"),
   "default": require("./default-small.jpg"),
 };

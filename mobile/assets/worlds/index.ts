@@ -17,4 +17,18 @@ export const WORLD_ASSETS: Record<string, WorldAssets> = {
       "reward": require("./afterglow/reward.wav"),
     },
   },
+  "cobblestack": {
+    "style": require("./cobblestack/style.json"),
+    "spriteSheet": require("./cobblestack/sprites.png"),
+    "spriteIndex": require("./cobblestack/sprites.json"),
+    "preview": require("./cobblestack/preview.jpg"),
+    "sounds": {
+      "sample": require("./cobblestack/sample.wav"),
+      "start": require("./cobblestack/start.wav"),
+      "turn": require("./cobblestack/turn.wav"),
+      "reroute": require("./cobblestack/reroute.wav"),
+      "arrival": require("./cobblestack/arrival.wav"),
+      "reward": require("./cobblestack/reward.wav"),
+    },
+  },
 };

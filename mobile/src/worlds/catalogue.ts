@@ -1,10 +1,12 @@
 import { afterglow } from "./afterglow";
+import { cobblestack } from "./cobblestack";
 import type { World } from "./types";
 
 /** In the World Picker's order. The first is the one that a new user sees. */
 // prettier-ignore
 export const WORLDS: readonly World[] = [
   afterglow,
+  cobblestack,
 ];
 
 /** Falls back to the first world, so a stored id that has been withdrawn still opens the app. */

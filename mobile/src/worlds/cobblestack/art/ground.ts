@@ -1,0 +1,123 @@
+import type { CellKind } from "@elseway/shared";
+import {
+  byZoom,
+  type Expression,
+  GUIDANCE_ZOOM,
+  HOME_ZOOM,
+  is,
+} from "../../../../art/style/expressions";
+import { fill, type Layer, line, strokes } from "../../../../art/style/layers";
+import type { Sprite } from "../../../../art/types";
+import { filled, noise, repeat } from "../../svg";
+import type { SvgMarkup } from "../../types";
+import { COAL, CREAM, WHITE } from "../palette";
+import { block } from "../pixels";
+import { EARTH, FOAM, GROUNDS, LEAVES } from "./materials";
+import { enlarged, mottle, texture } from "./textures";
+
+/** The ground is the tiles' square cells, each showing a texture of 4 × 4 texels. */
+
+const CELL_TEXELS = 4;
+
+/** Small marks, about one for every `cellsApart` cells. */
+function flecks(side: number, cellsApart: number, seed: number, length = 1): string {
+  return repeat((side / CELL_TEXELS) ** 2 / cellsApart, (fleck) => {
+    const [x, y] = [seed, seed + 50].map((axis) =>
+      Math.floor(noise(fleck, axis) * (side - length)),
+    );
+    return block(x, y, length, length > 1 ? 0.5 : 1);
+  });
+}
+
+function ripples(opacity: number): (side: number) => SvgMarkup {
+  return (side) => filled(flecks(side, 16, 4, 3), FOAM, { "fill-opacity": opacity });
+}
+
+const DETAILS: Partial<Record<CellKind, (side: number) => SvgMarkup>> = {
+  shallow: ripples(0.4),
+  water: ripples(0.25),
+  deep: ripples(0.14),
+  park: (side) =>
+    filled(flecks(side, 16, 1), CREAM, { "fill-opacity": 0.7 }) +
+    filled(flecks(side, 16, 2), LEAVES.cherry, { "fill-opacity": 0.8 }),
+  farm: (side) =>
+    filled(
+      repeat(side / 2, (row) => block(0, row * 2, side, 1)),
+      EARTH,
+      { "fill-opacity": 0.16 },
+    ),
+};
+
+function cells(color: string, count: number, details: SvgMarkup = ""): Sprite {
+  const side = count * CELL_TEXELS;
+  const joints = (offset: number): string =>
+    repeat(count, (cell) => {
+      const at = cell * CELL_TEXELS + offset;
+      return block(at, 0, 0.25, side) + block(0, at, side, 0.25);
+    });
+  return texture(
+    [side, side],
+    color,
+    (x, y) => mottle(x / CELL_TEXELS, y / CELL_TEXELS, 0.07) + mottle(x, y, 0.055, 9),
+    filled(joints(0), WHITE, { "fill-opacity": 0.06 }) +
+      filled(joints(CELL_TEXELS - 0.25), COAL, { "fill-opacity": 0.09 }) +
+      details,
+  );
+}
+
+function groundTile(kind: CellKind, count: number): Sprite {
+  return cells(GROUNDS[kind], count, DETAILS[kind]?.(count * CELL_TEXELS));
+}
+
+const WET: CellKind[] = ["deep", "water", "shallow"];
+const DRY: CellKind[] = ["sand", "grass", "park", "wood", "farm", "verge"];
+
+export const UNBUILT = "#66805A";
+
+export const GROUND_SPRITES: Record<string, Sprite> = {
+  unbuilt: enlarged(cells(UNBUILT, 4), 4),
+  ...Object.fromEntries(
+    [...WET, ...DRY].flatMap((kind) => [
+      [kind, enlarged(groundTile(kind, 8), 2)],
+      [`${kind}-near`, enlarged(groundTile(kind, 4), 4)],
+    ]),
+  ),
+};
+
+/** Tiles stop at zoom 16, so a cell is twice as large from 17 on, and its texture with it. */
+function ground(kind: CellKind): Layer {
+  const pattern: Expression = ["step", ["zoom"], kind, GUIDANCE_ZOOM, `${kind}-near`];
+  return fill(
+    "cell",
+    { "fill-pattern": pattern, "fill-antialias": false },
+    { filter: is("kind", kind) },
+  );
+}
+
+/** Every shore is a row of sand, so only the sand is drawn again, lower down, to make the bank. */
+function bank(): Layer[] {
+  const filter = is("kind", "sand");
+  const down = (points: number): Expression => ["literal", [0, points]];
+  const drop = byZoom([12, down(3)], [HOME_ZOOM, down(5)], [GUIDANCE_ZOOM, down(10)]);
+  const surf = {
+    "line-color": "#9AD8F8",
+    "line-width": byZoom([12, 2], [HOME_ZOOM, 4], [GUIDANCE_ZOOM, 8]),
+    "line-translate": drop,
+    "line-translate-anchor": "viewport",
+  } as const;
+  const earth = {
+    "fill-color": EARTH,
+    "fill-antialias": false,
+    "fill-translate": drop,
+    "fill-translate-anchor": "viewport",
+  } as const;
+  return [line("cell", surf, { filter }), fill("cell", earth, { filter })];
+}
+
+export const TERRAIN: Layer[] = [
+  fill("region", { "fill-color": GROUNDS.grass, "fill-antialias": false }),
+  ...WET.map(ground),
+  ...bank(),
+  ...DRY.map(ground),
+  ...strokes("waterway", [{ color: GROUNDS.shallow, width: [3, 9], cap: "square", join: "miter" }]),
+];
