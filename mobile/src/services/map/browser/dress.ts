@@ -63,7 +63,10 @@ export function dress(
   const layers = drawnLayers(world.style, tiles).filter(
     (layer) => sourceOf(layer) !== SOURCES.puck,
   );
-  layers.forEach((layer) => map.addLayer({ ...layer, id: layerId(world, layer.id) }));
+  // The art build has validated these. Doing so again would copy the whole style for each layer.
+  for (const layer of layers) {
+    map.style.addLayer({ ...layer, id: layerId(world, layer.id) }, undefined, { validate: false });
+  }
   return { world, tiles, tappable: tappableLayerIds(layers).map((id) => layerId(world, id)) };
 }
 
