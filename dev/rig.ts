@@ -28,11 +28,12 @@ export interface Rig {
 /** A browser has no home screen, so applying an icon only marks it active. */
 const standInIcons: AppIcons = { supported: true, apply: () => Promise.resolve() };
 
-function withCaptions(speech: Speech, panel: PanelStore): Speech {
+function withCaptions(speech: Speech, panel: PanelStore, car: StandInCar | null): Speech {
   return {
     stop: speech.stop,
     speak(text, volume) {
       panel.setState(({ captions }) => ({ captions: [...captions, text].slice(-KEPT_CAPTIONS) }));
+      car?.hear(text);
       return speech.speak(text, volume);
     },
   };
@@ -63,7 +64,7 @@ export function createRig(): Rig {
     location,
     map: simulator ? withPlacing(map, panel, simulator.putAt) : map,
     network,
-    speech: withCaptions(device.speech, panel),
+    speech: withCaptions(device.speech, panel, car),
   });
   simulator?.attach(runtime.stores);
   return { runtime, panel, billing, simulator, car };

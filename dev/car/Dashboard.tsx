@@ -42,7 +42,8 @@ interface DashboardProps {
 
 /** A head unit for the stand-in car: the app's own car map, with the world's cards for controls. */
 export function Dashboard({ car, runtime, width }: DashboardProps): ReactNode {
-  const screen = useStore(car.store, ({ view }) => view?.screen);
+  const { view, heard } = useStore(car.store);
+  const screen = view?.screen;
   const scale = width / SCREEN.width;
   return (
     <View
@@ -58,7 +59,9 @@ export function Dashboard({ car, runtime, width }: DashboardProps): ReactNode {
             <View style={styles.column}>
               <Column screen={screen} send={car.send} />
             </View>
-            {screen.kind === "guidance" && <TripOverMap {...screen} send={car.send} />}
+            {screen.kind === "guidance" && (
+              <TripOverMap {...screen} heard={heard} send={car.send} />
+            )}
           </View>
         </WorldScope>
       )}

@@ -7,16 +7,20 @@ import { NextTab } from "@/components/guidance/NextTab";
 import { SpeedLimit } from "@/components/guidance/SpeedLimit";
 import { TripFigures } from "@/components/guidance/TripFigures";
 import { TurnPanel } from "@/components/guidance/TurnPanel";
+import { Icon } from "@/components/Icon";
+import { Label } from "@/components/Label";
 import { layout } from "@/components/layout";
-import { Tag } from "@/components/Tag";
 import { NOTICES } from "@/data/notices";
-import { useSelect } from "@/hooks/useRuntime";
 import type { CarGuidance } from "@/lib/car/screen";
 import { space } from "@/theme";
 import { MessagePanel, type Sender } from "./Panels";
+import type { Heard } from "./standInCar";
+
+/** A caption lasts by distance, so that it keeps pace with the simulator at any speed. */
+const CAPTION_METERS = 50;
 
 /** The maneuver panel above, and the estimates or the End question below. */
-export function TripCards({ question, send }: Sender & CarGuidance): ReactNode {
+export function TripCards({ question, notice, send }: Sender & CarGuidance): ReactNode {
   return (
     <>
       <View>
@@ -26,47 +30,61 @@ export function TripCards({ question, send }: Sender & CarGuidance): ReactNode {
       {question ? (
         <MessagePanel message={question} send={send} />
       ) : (
-        <Frame kind="panel" style={layout.panel}>
-          <TripFigures />
-        </Frame>
+        <View style={layout.stack}>
+          {notice && <Banner {...NOTICES[notice]} />}
+          <Frame kind="panel" style={layout.panel}>
+            <TripFigures />
+          </Frame>
+        </View>
       )}
     </>
   );
 }
 
-export function TripOverMap({ notice, muted, overview, send }: Sender & CarGuidance): ReactNode {
-  const speaking = useSelect("guidance", (state) => state.speaking);
+export function TripOverMap({
+  heard,
+  progress,
+  muted,
+  overview,
+  send,
+}: Sender & CarGuidance & { heard: Heard | null }): ReactNode {
+  const caption =
+    heard && !muted && progress.drivenMeters - heard.atMeters < CAPTION_METERS && heard.text;
   return (
     <View style={styles.overMap}>
-      <View style={layout.stack}>
-        <View style={[layout.row, styles.buttons]}>
-          <ActionButton
-            compact
-            kind={muted ? "chosen" : "chip"}
-            icon={muted ? "muted" : "sound"}
-            label={muted ? "Unmute" : "Mute"}
-            onPress={() => send({ kind: "mute" })}
-          />
-          <ActionButton
-            compact
-            kind={overview ? "chosen" : "chip"}
-            icon={overview ? "locate" : "overview"}
-            label={overview ? "Resume" : "Overview"}
-            onPress={() => send({ kind: "overview" })}
-          />
-          <ActionButton
-            compact
-            kind="danger"
-            label="End"
-            onPress={() => send({ kind: "ask-end" })}
-            style={styles.end}
-          />
-        </View>
-        {notice && <Banner {...NOTICES[notice]} />}
+      <View style={[layout.row, styles.buttons]}>
+        <ActionButton
+          compact
+          kind={muted ? "chosen" : "chip"}
+          icon={muted ? "muted" : "sound"}
+          label={muted ? "Unmute" : "Mute"}
+          onPress={() => send({ kind: "mute" })}
+        />
+        <ActionButton
+          compact
+          kind={overview ? "chosen" : "chip"}
+          icon={overview ? "locate" : "overview"}
+          label={overview ? "Resume" : "Overview"}
+          onPress={() => send({ kind: "overview" })}
+        />
+        <ActionButton
+          compact
+          kind="danger"
+          label="End"
+          onPress={() => send({ kind: "ask-end" })}
+          style={styles.end}
+        />
       </View>
-      <View style={[layout.stack, styles.corner]}>
-        {speaking && <Tag text="Voice" />}
+      <View style={[layout.row, styles.foot]}>
         <SpeedLimit />
+        {caption && (
+          <Frame kind="chip" testID="car-voice" style={styles.caption}>
+            <Icon name="sound" size={18} />
+            <Label variant="address" numberOfLines={2}>
+              {caption}
+            </Label>
+          </Frame>
+        )}
       </View>
     </View>
   );
@@ -76,5 +94,12 @@ const styles = StyleSheet.create({
   overMap: { flex: 1, justifyContent: "space-between" },
   buttons: { justifyContent: "flex-end" },
   end: { minWidth: 3 * space.xxl },
-  corner: { alignItems: "flex-start" },
+  foot: { alignItems: "flex-end", justifyContent: "space-between", marginBottom: space.xl },
+  caption: {
+    ...layout.row,
+    flexShrink: 1,
+    minHeight: 38,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
 });

@@ -47,6 +47,7 @@ export function CarMap({ screen, padding }: CarMapProps): ReactNode {
         routes={preview.routes}
         destination={offer?.destination}
         {...trip}
+        turnPlate={overview ? null : trip?.turnPlate}
         camera={overview ?? trip?.camera ?? preview.camera ?? (hasFix ? CRUISING : lastKnown)}
         dimmed={lightMap && position !== null && isAfterSunset(position, nowMs)}
         padding={padding}

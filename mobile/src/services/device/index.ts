@@ -6,7 +6,7 @@ import { readBuildSettings } from "./buildSettings";
 import { clock } from "./clock";
 import { createCrashReports } from "./crashReports";
 import { createDucking } from "./ducking";
-import { lifecycle } from "./lifecycle";
+import { createLifecycle } from "./lifecycle";
 import { readLocale } from "./locale";
 import { createLocation } from "./location";
 import { network } from "./network";
@@ -20,6 +20,7 @@ export type DeviceServices = Omit<Services, "api" | "billing" | "car" | "map">;
 /** The services that the phone, or the browser, provides itself. */
 export function createDeviceServices(): DeviceServices {
   const locale = readLocale();
+  const lifecycle = createLifecycle();
   const duck = createDucking();
   return {
     appIcons: createAppIcons(),

@@ -1,11 +1,12 @@
-import { AppState } from "react-native";
+import { AutoPlayModules, HybridAutoPlay } from "@iternio/react-native-auto-play";
+import { createEmitter } from "@/lib/emitter";
 import type { Lifecycle } from "../types";
 
-export const lifecycle: Lifecycle = {
-  onForeground(listener) {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") listener();
-    });
-    return () => subscription.remove();
-  },
-};
+/** Follows the phone's own scene, because AppState stays "active" while CarPlay shows the app. */
+export function createLifecycle(): Lifecycle {
+  const returns = createEmitter();
+  HybridAutoPlay.addListenerRenderState(AutoPlayModules.App, (state) => {
+    if (state === "didAppear") returns.emit();
+  });
+  return { onForeground: returns.on };
+}

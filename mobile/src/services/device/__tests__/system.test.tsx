@@ -3,15 +3,19 @@ import { setAlternateAppIcon } from "expo-alternate-app-icons";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
 import { createEmitter } from "@/lib/emitter";
+import { changeScene } from "../../../../test/headUnit";
 import { settle } from "../../../../test/settle";
 import { createAppIcons } from "../appIcons";
 import { createCrashReports } from "../crashReports";
+import { createLifecycle } from "../lifecycle";
 import { createWakeLock } from "../wakeLock";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+
+jest.mock("react-native-nitro-modules", () => jest.requireActual("../../../../test/headUnit"));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -30,6 +34,16 @@ describe("app icons", () => {
       Platform.OS === "android" ? expect.stringContaining("reopen") : undefined,
     );
   });
+});
+
+test("the app is in front when the phone's scene appears, whatever the car's does", () => {
+  const onReturn = jest.fn();
+  createLifecycle().onForeground(onReturn);
+  changeScene("AutoPlayRoot", "didAppear");
+  changeScene("main", "didDisappear");
+  expect(onReturn).not.toHaveBeenCalled();
+  changeScene("main", "didAppear");
+  expect(onReturn).toHaveBeenCalledTimes(1);
 });
 
 test("a wake lock refused with no screen is taken on the return, until it is released", async () => {
