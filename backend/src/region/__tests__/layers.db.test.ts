@@ -46,6 +46,11 @@ function coastTown() {
     natural: "water",
     name: "Lagoa",
   });
+  const banks = [1500, 1560].map((north) => osm.way([at(1500, north), at(2000, north)]));
+  osm.relation([...banks, 997, 998].map(member("outer")), {
+    type: "multipolygon",
+    natural: "water",
+  });
   const wood = osm.area(square(at(700, 1500), 300), { landuse: "forest" });
   const clearing = osm.area(square(at(700, 1500), 50));
   osm.relation([member("outer")(wood), member("inner")(clearing)], { type: "multipolygon" });
@@ -116,6 +121,11 @@ test("multipolygons keep their holes, whichever way they are tagged and joined",
   assert.ok(!(await isIn("water", at(1500, 500))));
   assert.ok(await isIn("cover", at(800, 1500)));
   assert.ok(!(await isIn("cover", at(700, 1500))));
+});
+
+test("a river of which the extract has only the banks is still water", async () => {
+  assert.ok(await isIn("water", at(1900, 1510)));
+  assert.ok(!(await isIn("water", at(1900, 1570))));
 });
 
 test("a way is split where its nodes are missing", async () => {

@@ -1,9 +1,10 @@
 import { SetupError } from "../../db/errors";
 import { project, type XY } from "../../db/mercator";
+import { isWater } from "../layers/classify";
 import { middlemost, pointInside, ringArea } from "../shapes";
 import type { Extract, OsmItem, OsmNode, OsmRelation, OsmType, OsmWay, Tags } from "./extract";
 import { NodeStore } from "./nodeStore";
-import { isClosed, joinRings } from "./rings";
+import { bridgeGaps, isClosed, joinWays } from "./rings";
 
 /** A tagged object with its geometry. A closed way has both lines and rings. */
 export interface Feature {
@@ -107,21 +108,30 @@ class FeatureBuilder {
     const [outerWays, innerWays] = (["outer", "inner"] as const).map((side) =>
       [...new Set(wayIds(relation, side))].flatMap((id) => this.memberWays.get(id) ?? []),
     );
-    const [outer, inner] = [outerWays, innerWays].map((ways) =>
-      joinRings(ways.map(({ refs }) => refs)).flatMap((refs) => closeRing(this.linesOf(refs))),
-    );
+    const lender = takesOuterTags(relation) ? outerWays.find(({ tags }) => tags) : undefined;
+    const tags = { ...lender?.tags, ...relation.tags };
+    // Mending is a guess, worth making only because a town is not itself without its river.
+    const [outer, inner] = [outerWays, innerWays].map((ways) => this.ringsOf(ways, isWater(tags)));
     const area = totalArea(outer) - totalArea(inner);
     if (area <= 0) return undefined;
-    const lender = takesOuterTags(relation) ? outerWays.find(({ tags }) => tags) : undefined;
+
     return {
       type: "relation",
       id: relation.id,
-      tags: { ...lender?.tags, ...relation.tags },
+      tags,
       lines: [],
       rings: [...outer.sort((a, b) => ringArea(b) - ringArea(a)), ...inner],
       area,
       entrance: this.entranceAmong(outerWays.flatMap(({ refs }) => refs)),
     };
+  }
+
+  private ringsOf(ways: OsmWay[], mendsCuts: boolean): XY[][] {
+    const chains = joinWays(ways.map(({ refs }) => refs));
+    const whole = chains.filter(isClosed).flatMap((refs) => closeRing(this.linesOf(refs)));
+    if (!mendsCuts) return whole;
+    const pieces = chains.filter((refs) => !isClosed(refs)).flatMap((refs) => this.linesOf(refs));
+    return [...whole, ...bridgeGaps(pieces).flatMap((outline) => closeRing([outline]))];
   }
 
   private linesOf(refs: number[]): XY[][] {
