@@ -8,4 +8,7 @@ export const FONT_FILES: Record<string, BundledFile> = {
   "Jersey15_400Regular": require("./Jersey15_400Regular.ttf"),
   "NotoSans_600SemiBold": require("./NotoSans_600SemiBold.ttf"),
   "Orbitron_700Bold": require("./Orbitron_700Bold.ttf"),
+  "Rye_400Regular": require("./Rye_400Regular.ttf"),
+  "ZillaSlab_600SemiBold": require("./ZillaSlab_600SemiBold.ttf"),
+  "ZillaSlab_700Bold": require("./ZillaSlab_700Bold.ttf"),
 };

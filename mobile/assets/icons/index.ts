@@ -8,4 +8,6 @@ export const APP_ICON_PICTURES: Record<string, BundledFile> = {
   "cobblestack-island": require("./cobblestack-island-small.jpg"),
   "cobblestack-turn": require("./cobblestack-turn-small.jpg"),
   "default": require("./default-small.jpg"),
+  "sagebrush-compass": require("./sagebrush-compass-small.jpg"),
+  "sagebrush-mesa": require("./sagebrush-mesa-small.jpg"),
 };

@@ -31,4 +31,18 @@ export const WORLD_ASSETS: Record<string, WorldAssets> = {
       "reward": require("./cobblestack/reward.wav"),
     },
   },
+  "sagebrush": {
+    "style": require("./sagebrush/style.json"),
+    "spriteSheet": require("./sagebrush/sprites.png"),
+    "spriteIndex": require("./sagebrush/sprites.json"),
+    "preview": require("./sagebrush/preview.jpg"),
+    "sounds": {
+      "sample": require("./sagebrush/sample.wav"),
+      "start": require("./sagebrush/start.wav"),
+      "turn": require("./sagebrush/turn.wav"),
+      "reroute": require("./sagebrush/reroute.wav"),
+      "arrival": require("./sagebrush/arrival.wav"),
+      "reward": require("./sagebrush/reward.wav"),
+    },
+  },
 };

@@ -30,7 +30,8 @@ type ArrowStep = Pick<Step, "maneuver" | "drivingSide" | "roundabout">;
 const RING_RADIUS = 21;
 const ROUNDABOUT_STEP_DEGREES = 45;
 
-function polar([x, y]: Point, radius: number, degrees: number): Point {
+/** The point at a distance from another, in degrees clockwise from straight up. */
+export function polar([x, y]: Point, radius: number, degrees: number): Point {
   const angle = (degrees * Math.PI) / 180;
   const round = (value: number): number => Math.round(value * 100) / 100;
   return [round(x + radius * Math.sin(angle)), round(y - radius * Math.cos(angle))];

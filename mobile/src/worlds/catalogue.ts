@@ -1,11 +1,13 @@
 import { afterglow } from "./afterglow";
 import { cobblestack } from "./cobblestack";
+import { sagebrush } from "./sagebrush";
 import type { World } from "./types";
 
 /** In the World Picker's order. The first is the one that a new user sees. */
 // prettier-ignore
 export const WORLDS: readonly World[] = [
   afterglow,
+  sagebrush,
   cobblestack,
 ];
 

@@ -1,20 +1,10 @@
+import { doubled, tile } from "../../../../art/patterns";
 import type { Sprite } from "../../../../art/types";
-import { boxPath, circlePath, filled, group, noise, repeat, stroked } from "../../svg";
-import type { SvgMarkup } from "../../types";
+import { boxPath, circlePath, filled, noise, repeat, stroked } from "../../svg";
 import { BLUSH, CYAN, GRID, ICE, MAGENTA, NIGHT, VIOLET } from "../palette";
 
 export const WATER = "#04122F";
 export const GREEN = "#04191F";
-
-/** Each tile carries its own ground colour, so one pass draws both. */
-function tile(size: number, ground: string, ...marks: SvgMarkup[]): Sprite {
-  const markup = filled(boxPath(0, 0, size, size), ground) + marks.join("");
-  return { width: size, height: size, markup };
-}
-
-function doubled({ width, height, markup }: Sprite): Sprite {
-  return { width: width * 2, height: height * 2, markup: group({ transform: "scale(2)" }, markup) };
-}
 
 function scanlines(): Sprite {
   const lines = repeat(32, (row) => `M0 ${row * 4 + 2}H128`);

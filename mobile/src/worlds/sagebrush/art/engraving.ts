@@ -1,0 +1,84 @@
+import type { Sprite } from "../../../../art/types";
+import { circlePath, element, filled, group, stroked } from "../../svg";
+import type { SvgMarkup } from "../../types";
+import { spokesPath } from "../outlines";
+import { INK } from "../palette";
+
+/** The engraver's tools. Outlines take the pen of the sprite that they end up in. */
+
+/** A picture at its size in guidance, drawn upward from its foot at 0,0. */
+export interface Engraving {
+  width: number;
+  height: number;
+  parts: SvgMarkup[];
+}
+
+const RULINGS = {
+  boards: "M0 1.25H3",
+  battens: "M1.25 0V3",
+  hatch: "M-1 4 4-1M-1 1 1-1M2 4 4 2",
+};
+
+const RULING_PATTERNS = Object.entries(RULINGS).map(([id, lines]) =>
+  element(
+    "pattern",
+    { id, width: 3, height: 3, patternUnits: "userSpaceOnUse" },
+    stroked(lines, INK, 0.55, { "stroke-opacity": id === "hatch" ? 0.9 : 0.6 }),
+  ),
+);
+
+/** Room under the foot for the outline and the shadow. */
+const FOOT_MARGIN = 4;
+
+export function ruled(d: string, color: string, ruling: keyof typeof RULINGS): SvgMarkup {
+  return tint(d, color) + filled(d, `url(#${ruling})`);
+}
+
+/** Colour with no outline. */
+export function tint(d: string, color = INK): SvgMarkup {
+  return filled(d, color, { stroke: "none" });
+}
+
+export function hatching(d: string): SvgMarkup {
+  return tint(d, "url(#hatch)");
+}
+
+export function pen(d: string): SvgMarkup {
+  return filled(d, "none");
+}
+
+export function finePen(d: string, color = INK): SvgMarkup {
+  return stroked(d, color, 0.8);
+}
+
+/** Light falls from the left, so the ground is ruled to the right of whatever stands on it. */
+export function groundShadow(from: number, to: number): SvgMarkup {
+  const lines = `M${from} -1.5H${to - 2}M${from} .5H${to}M${from + 3} 2.5H${to - 4}`;
+  return stroked(lines, INK, 0.7, { "stroke-opacity": 0.65 });
+}
+
+export function wheel(x: number, y: number, radius: number, color: string): SvgMarkup {
+  return filled(circlePath(x, y, radius), color) + finePen(spokesPath([x, y], 0, radius, 10));
+}
+
+export function inked({ parts }: Engraving, transform: string, penWidth = 1.25): SvgMarkup {
+  const nib = { "stroke-width": penWidth, "stroke-linejoin": "round", "stroke-linecap": "round" };
+  return RULING_PATTERNS.join("") + group({ transform, stroke: INK, ...nib }, ...parts);
+}
+
+export function printed(engraving: Engraving, scale = 1, penWidth?: number): Sprite {
+  const width = Math.ceil(engraving.width * scale);
+  const height = Math.ceil((engraving.height + FOOT_MARGIN) * scale);
+  const transform = `translate(${width / 2} ${height - FOOT_MARGIN * scale}) scale(${scale})`;
+  return { width, height, markup: inked(engraving, transform, penWidth) };
+}
+
+/** Each picture as "NAME-near", and as "NAME" at half size with a pen that stays bold. */
+export function atBothSizes(engravings: Record<string, Engraving>): Record<string, Sprite> {
+  return Object.fromEntries(
+    Object.entries(engravings).flatMap(([name, engraving]) => [
+      [name, printed(engraving, 0.5, 1.7)],
+      [`${name}-near`, printed(engraving)],
+    ]),
+  );
+}

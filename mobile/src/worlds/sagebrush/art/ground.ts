@@ -1,0 +1,86 @@
+import {
+  byField,
+  byVariant,
+  byZoom,
+  CLOSE_ZOOM,
+  type Expression,
+  farAndNear,
+  is,
+} from "../../../../art/style/expressions";
+import { fill, type Layer, line, strokes } from "../../../../art/style/layers";
+import { INK, PAPER, SEPIA, TAN } from "../palette";
+import { OPEN_WATER, SHALLOWS, WATER_INK } from "./tints";
+
+const FLAT = { "fill-antialias": false };
+const CLOSE = { minzoom: CLOSE_ZOOM };
+
+function coverPattern(suffix: string): Expression {
+  return byField("kind", { sand: `sand${suffix}`, farm: `furrows${suffix}` }, `prairie${suffix}`);
+}
+
+function offshore(atShore: string | number, farOut: string | number): Expression {
+  return ["interpolate", ["linear"], ["get", "band"], 0, atShore, 8, farOut];
+}
+
+/** Washes first, then the paper's stains over land and water alike, then the pen. */
+export const TERRAIN: Layer[] = [
+  fill("region", { ...FLAT, "fill-color": PAPER }),
+  fill(
+    "cover",
+    { ...FLAT, "fill-color": byZoom([11, "#DBB578"], [14, PAPER]) },
+    { filter: is("kind", "urban"), maxzoom: 14 },
+  ),
+  fill("block", {
+    ...FLAT,
+    "fill-color": byVariant(["#E2C083", "#E0B17E", "#DDBB82", "#D2BE84", "#E5BF72"]),
+  }),
+  fill(
+    "cover",
+    { ...FLAT, "fill-pattern": farAndNear(coverPattern(""), coverPattern("-near")) },
+    { filter: ["!", is("kind", "urban")] },
+  ),
+  ...strokes("waterway", [
+    { color: WATER_INK, width: [3, 8] },
+    { color: SHALLOWS, width: [1.8, 5.5] },
+  ]),
+  fill("water", { ...FLAT, "fill-color": SHALLOWS }),
+  fill(
+    "depth",
+    { ...FLAT, "fill-color": offshore("#92B8AE", OPEN_WATER) },
+    { filter: is("band", 2, 4, 6, 7) },
+  ),
+  fill("region", { ...FLAT, "fill-pattern": farAndNear("folded-paper", "paper") }),
+  line("depth", {
+    "line-color": WATER_INK,
+    "line-width": byZoom([12, 0.45], [14.5, 0.7], [17, 1.2]),
+    "line-opacity": offshore(0.85, 0.22),
+  }),
+  line(
+    "water",
+    { "line-color": INK, "line-width": byZoom([8, 0.7], [13, 1], [14.5, 1.6], [17, 3]) },
+    { layout: { "line-join": "round" } },
+  ),
+];
+
+/** Tinted as on a fire insurance plan: mostly timber, with some brick, adobe and stone. */
+const MATERIAL = byVariant([
+  "#C89D60",
+  "#D2A558",
+  "#C48A5A",
+  "#C89D60",
+  "#E0C088",
+  "#D2A558",
+  "#B5A878",
+]);
+
+export const FOOTPRINTS: Layer[] = [
+  fill("building", {
+    ...FLAT,
+    "fill-color": byZoom([14, TAN], [14.5, SEPIA], [16, INK]),
+    "fill-translate": byZoom([14.5, ["literal", [0.9, 0.9]]], [17, ["literal", [2.5, 3.5]]]),
+    "fill-translate-anchor": "viewport",
+  }),
+  fill("building", { "fill-color": MATERIAL, "fill-outline-color": "#9A7442" }),
+  fill("building", { ...FLAT, "fill-pattern": "hatch" }, CLOSE),
+  ...strokes("building", [{ color: INK, width: [0.5, 1.2], join: "miter", cap: "butt" }], CLOSE),
+];

@@ -1,0 +1,56 @@
+import type { SceneryDesign, SceneryPictures } from "../../../../art/style/design";
+import type { Sprite } from "../../../../art/types";
+import { SCHOONER, STEAMER } from "./boats";
+import { atBothSizes, printed } from "./engraving";
+import { PLANTS } from "./plants";
+import { RANCH } from "./ranch";
+import { TOWN } from "./town";
+
+const STANDING = { ...PLANTS, ...TOWN, ...RANCH };
+
+type Picture = keyof typeof STANDING | "";
+
+// prettier-ignore
+const PICTURES: Record<keyof SceneryPictures, Picture[]> = {
+  tree: [
+    "pine", "pinyon", "spruce", "", "cottonwood", "pine", "pinyon", "", "spruce", "pinyon",
+    "pine", "", "cottonwood", "pine", "pinyon", "", "aspen", "pine", "pinyon", "cottonwood",
+  ],
+  house: ["cabin", "saguaro", "homestead", "sagebrush", "wagon", "adobe", "tent"],
+  shop: ["saloon", "store", "barber", "marshal"],
+  hall: ["schoolhouse", "bank", "barn", "saloon"],
+  tower: ["water-tower", "windmill", "hotel"],
+  castle: ["fort", "courthouse"],
+};
+
+/** Leaves plots bare, so that the streets and the surveyed footprints show between the pictures. */
+function onePlotIn(plots: number, names: Picture[]): Picture[] {
+  return names.flatMap((name) => [name, ...Array<Picture>(plots - 1).fill("")]);
+}
+
+function enlarged(pictures: SceneryPictures): SceneryPictures {
+  return Object.fromEntries(
+    Object.entries(pictures).map(([kind, names]) => [
+      kind,
+      names.map((name) => name && `${name}-near`),
+    ]),
+  );
+}
+
+export const SCENERY: SceneryDesign = {
+  layout: "scatter",
+  far: { ...PICTURES, house: onePlotIn(5, PICTURES.house), shop: onePlotIn(3, PICTURES.shop) },
+  farScale: 1.08,
+  near: enlarged({
+    ...PICTURES,
+    house: onePlotIn(2, PICTURES.house),
+    shop: [...PICTURES.shop, "", ""],
+  }),
+  ornaments: ["steamer", "schooner"],
+};
+
+export const SCENERY_SPRITES: Record<string, Sprite> = {
+  ...atBothSizes(STANDING),
+  steamer: printed(STEAMER, 0.84),
+  schooner: printed(SCHOONER, 0.84),
+};

@@ -1,0 +1,9 @@
+/** The colourist's washes, which only the map uses. */
+
+export const PINE_BOARD = "#D3A262";
+export const SHINGLE = "#86582E";
+export const DUSTY_BLUE = "#93AEA2";
+export const PRAIRIE = "#D2C68C";
+export const SHALLOWS = "#8CB3A9";
+export const OPEN_WATER = "#CBD5BB";
+export const WATER_INK = "#33443F";
