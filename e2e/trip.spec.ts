@@ -151,6 +151,7 @@ test("the controls of a trip: mute, settings, overview, pan, back and End", asyn
   await phone.tap("Re-centre");
 
   await page.goBack();
+  await page.goForward();
   await phone.tap("End", "Keep going", "End", "End trip");
   await expect(phone.control("heading", "Ended early")).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Frame } from "@/components/Frame";
 import { Icon } from "@/components/Icon";
@@ -11,6 +11,7 @@ import { RouteCard } from "@/components/routes/RouteCard";
 import { Section } from "@/components/Section";
 import { Spinner } from "@/components/Spinner";
 import type { CarIntent, CarMessage, CarPreview, CarSection } from "@/lib/car/screen";
+import { PanelScroll } from "@/components/PanelScroll";
 
 export interface Sender {
   send(intent: CarIntent): void;
@@ -57,11 +58,7 @@ export function DestinationsPanel({
       <Label role="heading" variant="title" centered>
         Where to?
       </Label>
-      <ScrollView
-        style={layout.bleed}
-        contentContainerStyle={layout.bleedContent}
-        showsVerticalScrollIndicator={false}
-      >
+      <PanelScroll>
         {sections.map(({ title, rows }) => (
           <Section key={title} title={title}>
             {rows.map(({ place, ...row }) => (
@@ -73,7 +70,7 @@ export function DestinationsPanel({
             ))}
           </Section>
         ))}
-      </ScrollView>
+      </PanelScroll>
     </Frame>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Dialog } from "react-native-paper";
 import { space } from "@/theme";
 import type { IconName } from "@/worlds/types";
@@ -7,6 +7,7 @@ import { ActionButton, type Action } from "./ActionButton";
 import { Icon } from "./Icon";
 import { Label } from "./Label";
 import { Overlay } from "./Overlay";
+import { PanelScroll } from "./PanelScroll";
 
 interface QuestionProps {
   icon: IconName;
@@ -28,7 +29,7 @@ export function Question({
 }: QuestionProps): ReactNode {
   return (
     <Overlay role="alertdialog" label={title} onClose={cancel.onPress}>
-      <ScrollView>
+      <PanelScroll>
         <Dialog.Content style={styles.content}>
           <Icon name={icon} size={44} />
           <Label role="heading" variant="title" centered>
@@ -38,7 +39,7 @@ export function Question({
             {text}
           </Label>
         </Dialog.Content>
-      </ScrollView>
+      </PanelScroll>
       <ActionButton kind={destructive ? "danger" : "primary"} {...confirm} />
       <ActionButton compact {...cancel} />
     </Overlay>

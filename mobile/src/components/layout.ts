@@ -10,7 +10,4 @@ export const layout = StyleSheet.create({
   /** Lets touches through to the map, except on its children. */
   overlay: { pointerEvents: "box-none" },
   panel: { padding: space.lg, gap: space.md, flexShrink: 1 },
-  /** For a scroll view of frames, so that their glow and shadows are not clipped. */
-  bleed: { margin: -space.sm, flexGrow: 0 },
-  bleedContent: { padding: space.sm, gap: space.sm },
 });

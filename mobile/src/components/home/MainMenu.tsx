@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
 import { IconButton } from "../IconButton";
 import { Label } from "../Label";
 import { layout } from "../layout";
 import { ListRow } from "../ListRow";
 import { Overlay } from "../Overlay";
+import { PanelScroll } from "../PanelScroll";
 
 const ENTRIES = [
   { path: "/saved", icon: "favourite", title: "Saved Places", detail: "Home, Work and favourites" },
@@ -29,11 +30,11 @@ export function MainMenu({ onClose }: { onClose(): void }): ReactNode {
         </Label>
         <IconButton icon="close" label="Close menu" onPress={onClose} />
       </View>
-      <ScrollView style={layout.bleed} contentContainerStyle={layout.bleedContent}>
+      <PanelScroll>
         {ENTRIES.map(({ path, ...row }) => (
           <ListRow key={path} {...row} onPress={() => open(path)} />
         ))}
-      </ScrollView>
+      </PanelScroll>
     </Overlay>
   );
 }

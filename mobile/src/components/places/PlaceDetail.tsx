@@ -1,7 +1,7 @@
 import { metersBetween, type Place } from "@elseway/shared";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CATEGORIES } from "@/data/wording";
 import { useGo } from "@/hooks/useGo";
 import { usePlace, usePlaceCamera } from "@/hooks/usePlaces";
@@ -19,6 +19,7 @@ import { layout } from "../layout";
 import { MapScreen } from "../map/MapScreen";
 import { Question } from "../Question";
 import { BackButton } from "../TitleBar";
+import { PanelScroll } from "../PanelScroll";
 
 const KEEP_WORDS: Record<SavedKind, { offer: string; short: string; done: string }> = {
   favourite: { offer: "Save", short: "Save", done: "Saved" },
@@ -82,7 +83,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
       map={{ camera: usePlaceCamera(place), destination: place }}
       top={<BackButton framed />}
     >
-      <ScrollView contentContainerStyle={styles.heading}>
+      <PanelScroll contentStyle={styles.heading}>
         <Icon name={icon} size={38} />
         <View style={styles.words}>
           <View style={layout.row}>
@@ -104,7 +105,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
             </Label>
           )}
         </View>
-      </ScrollView>
+      </PanelScroll>
       <ActionButton
         kind="primary"
         icon="directions"

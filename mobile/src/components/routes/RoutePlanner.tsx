@@ -1,6 +1,6 @@
 import { TRAVEL_MODES, type Place, type TravelMode } from "@elseway/shared";
 import { useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { MODE_LABELS } from "@/data/wording";
 import { usePlaceCamera } from "@/hooks/usePlaces";
 import { usePreviewScene } from "@/hooks/usePreviewScene";
@@ -17,6 +17,7 @@ import { FailureMessage, StateMessage } from "../StateMessage";
 import { TitleBar } from "../TitleBar";
 import { RouteCard } from "./RouteCard";
 import { StartButton } from "./StartButton";
+import { PanelScroll } from "../PanelScroll";
 
 const MODES = TRAVEL_MODES.map((mode) => ({ value: mode, label: MODE_LABELS[mode], icon: mode }));
 const FREE: MapCamera = { kind: "free" };
@@ -80,13 +81,9 @@ export function RoutePlanner({ destination }: { destination: Place }): ReactNode
       top={<TitleBar title={destination.name} variant="headline" />}
     >
       <Segments label="Travel mode" options={MODES} value={mode} onChange={setMode} />
-      <ScrollView
-        style={layout.bleed}
-        contentContainerStyle={layout.bleedContent}
-        showsVerticalScrollIndicator={false}
-      >
+      <PanelScroll>
         <RouteChoices {...preview} />
-      </ScrollView>
+      </PanelScroll>
       {chosen && preview.hasFix && <StartButton plan={{ destination, mode, route: chosen }} />}
     </MapScreen>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { useSelect } from "@/hooks/useRuntime";
 import { useWorldSound } from "@/hooks/useWorldSound";
 import { whyNoMileage } from "@/lib/mileage";
@@ -16,18 +17,18 @@ import { layout } from "../layout";
 const REWARD_SOUND_DELAY_MS = 1800;
 
 function useCount(target: number, animated: boolean): number {
-  const [share, setShare] = useState(0);
+  const running = useSharedValue(0);
+  const [count, setCount] = useState(0);
   useEffect(() => {
-    if (!animated) return;
-    const startMs = Date.now();
-    let frame = requestAnimationFrame(function step() {
-      const elapsed = Math.min(1, (Date.now() - startMs) / motion.countMs);
-      setShare(1 - (1 - elapsed) ** 2);
-      if (elapsed < 1) frame = requestAnimationFrame(step);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [animated]);
-  return animated ? Math.round(target * share) : target;
+    if (animated) running.set(withTiming(target, { duration: motion.countMs }));
+  }, [animated, running, target]);
+  useAnimatedReaction(
+    () => Math.round(running.get()),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setCount, now);
+    },
+  );
+  return animated ? count : target;
 }
 
 /** The mileage that a trip earned, or why it earned none. A fresh one counts up. */

@@ -1,6 +1,6 @@
 import type { Place } from "@elseway/shared";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MODE_LABELS, TRIP_STATE_LABELS } from "@/data/wording";
 import { usePlace, usePlaceCamera } from "@/hooks/usePlaces";
 import { useRuntime, useSelect } from "@/hooks/useRuntime";
@@ -21,6 +21,7 @@ import { layout } from "../layout";
 import { MapScreen } from "../map/MapScreen";
 import { Missing } from "../shell/Missing";
 import { Reward } from "./Reward";
+import { PanelScroll } from "../PanelScroll";
 
 interface SummaryProps {
   /** The trip has just finished, as opposed to being reopened from History. */
@@ -85,7 +86,7 @@ function Summary({
       top={heading}
       banner={fresh && <LastLegBanner />}
     >
-      <ScrollView style={layout.bleed} contentContainerStyle={[layout.bleedContent, styles.body]}>
+      <PanelScroll contentStyle={styles.body}>
         <Entrance style={layout.row}>
           <Figure caption="Distance" parts={[distanceOf(trip.drivenMeters, useUnits())]} />
           <Figure caption="Duration" parts={durationOf((endMs - startMs) / 1000)} />
@@ -93,7 +94,7 @@ function Summary({
         <Entrance order={1}>
           <Reward trip={trip} fresh={fresh} />
         </Entrance>
-      </ScrollView>
+      </PanelScroll>
       <Entrance order={2} style={layout.row}>
         <SaveDestination place={place} />
         <ActionButton kind="primary" label="Done" onPress={onDone} style={layout.fill} />
