@@ -39,7 +39,9 @@ export function engineConfig(graphDir: string): ValhallaConfig {
         mvt_cache_min_zoom: 11,
       },
     },
-    thor: {},
+    // How long the search for alternatives goes on after the first route. The defaults (420 and
+    // 100,000) take longer, find about one more alternative in fifty, and found no quicker route.
+    thor: { bidirectional_astar: { threshold_delta: 180, alternative_iterations_delta: 40_000 } },
     meili: {
       mode: "auto",
       customizable: [],

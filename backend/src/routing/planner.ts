@@ -10,6 +10,7 @@ import {
 } from "@elseway/shared";
 import type { Region } from "../region/region";
 import { chooseCourses } from "./alternatives";
+import { cycleByFerry } from "./bicycleFerry";
 import { courseOf, hasClass, uses, type Course } from "./course";
 import type { Engine, RouteFailure } from "./engine";
 import { namePavements } from "./pavements";
@@ -87,6 +88,8 @@ async function findCourses(engine: Engine, request: RouteRequest): Promise<Cours
     const allowed = found.filter((course) => !excluded.some((kind) => uses(course, kind)));
     if (allowed.length > 0) return allowed;
   }
+  const byFerry = request.mode === "cycle" && (await cycleByFerry(engine, request));
+  if (byFerry) return [byFerry];
   throw new Refusal("no_route", `There is no way to ${request.mode} between these places.`);
 }
 

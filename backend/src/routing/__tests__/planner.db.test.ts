@@ -253,6 +253,19 @@ describe("what guidance needs", () => {
     assertAt(route, route.steps[2].pointIndex, at(5000, 1700));
   });
 
+  it("wheels a bicycle along the piers of a ferry, if the ferry carries bicycles", async () => {
+    const route = await best(at(450, 0), at(100, -3500), { mode: "cycle" });
+    assert.deepEqual(words(route).slice(1, 3), [
+      "Turn left onto the path and walk your bike",
+      "Take the Holm ferry",
+    ]);
+    assertAt(route, stepOf(route, "ferry").pointIndex, at(100, -60));
+    assertAt(route, -1, at(100, -3500));
+    await assert.rejects(plan(at(450, 0), at(1600, -3500), { mode: "cycle" }), {
+      code: "no_route",
+    });
+  });
+
   it("has stairs, and names a pavement after its street", async () => {
     const route = await best(at(2000, -50), at(2250, -300), { mode: "walk" });
     assert.deepEqual(words(route), [

@@ -216,5 +216,19 @@ export function testRoads(drivingSide) {
     [500, 500],
     [700, 1500],
   ]);
+
+  for (const [name, east, bicycle] of [
+    ["Holm", 100, "yes"],
+    ["Sark", 1600, "no"],
+  ]) {
+    const south = (from, to) => [
+      [east, -from],
+      [east, -to],
+    ];
+    way("footway", "", south(0, 60));
+    way("", name, south(60, 3000), { route: "ferry", foot: "yes", motor_vehicle: "no", bicycle });
+    way("footway", "", south(3000, 3060));
+    way("residential", `${name} Lane`, south(3060, 3600));
+  }
   return osm;
 }
