@@ -89,7 +89,7 @@ async function momentOf(view: View, here: LatLng): Promise<Moment> {
 }
 
 function settled(style: StyleSpecification, content: MapContent, view: View): StyleSpecification {
-  const { night, places, streetNames } = layerSettings(style, content);
+  const { night, places, streetNames } = layerSettings(style, { ...content, dimmed: view.night });
   const layers = style.layers.flatMap((layer) => {
     if (view.grey && layer.type === "symbol" && layer.layout?.["text-field"]) return [];
     if (layer.id === LAYERS.places && places === "none") return [];
