@@ -14,6 +14,8 @@ export const test = base.extend<{ phone: Phone }>({
       if (["error", "warning"].includes(message.type()) && !expected)
         complaints.push(message.text());
     });
+    // Against a running Metro, a saved file would otherwise reload the page mid-test.
+    await page.routeWebSocket(/./, () => {});
     await run(new Phone(page, String(process.env.ELSEWAY_APP_URL)));
     expect(complaints).toEqual([]);
   },
