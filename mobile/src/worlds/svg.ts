@@ -1,4 +1,4 @@
-import type { ArrowStroke, Point } from "./arrowShapes";
+import { type ArrowStroke, type Point, polar } from "./arrowShapes";
 import type { SvgMarkup } from "./types";
 
 /** Small builders for the markup that worlds draw with. */
@@ -73,6 +73,34 @@ export function boxPath(x: number, y: number, width: number, height: number, rad
   return (
     `M${short(x + r)} ${short(y)}h${short(w)}${corner(1, 1)}v${short(h)}${corner(-1, 1)}` +
     `h${short(-w)}${corner(-1, -1)}v${short(-h)}${corner(1, -1)}Z`
+  );
+}
+
+/** A box with a round bite out of each corner. An inset keeps parallel to the bites. */
+export function ticketPath(width: number, height: number, notch: number, inset = 0): string {
+  const radius = notch + inset;
+  const reach = Math.round(Math.sqrt(radius ** 2 - inset ** 2) * 10) / 10;
+  const [right, bottom] = [width - inset, height - inset];
+  const bite = `A${radius} ${radius} 0 0 0 `;
+  return (
+    `M${reach} ${inset}H${width - reach}${bite}${right} ${reach}` +
+    `V${height - reach}${bite}${width - reach} ${bottom}` +
+    `H${reach}${bite}${inset} ${height - reach}V${reach}${bite}${reach} ${inset}Z`
+  );
+}
+
+/** Lines that spread evenly from a centre, starting straight up. */
+export function spokesPath(centre: Point, inner: number, outer: number, count: number): string {
+  return repeat(count, (spoke) =>
+    linePath([inner, outer].map((radius) => polar(centre, radius, (spoke * 360) / count))),
+  );
+}
+
+export function starPath(centre: Point, outer: number, inner = outer * 0.42, tips = 5): string {
+  return polygonPath(
+    Array.from({ length: tips * 2 }, (_, index) =>
+      polar(centre, index % 2 ? inner : outer, (index * 180) / tips),
+    ),
   );
 }
 
