@@ -1,7 +1,7 @@
 /** Turns a reading into full-text queries. Terms hold only letters, digits and "/", so none needs quoting. */
 import { WORLD_WIDTH, type XY } from "../db/mercator";
 import type { QueryWord, Reading } from "./query";
-import { cellTerm, FIELDS, LANDMARK_TERM, nameLengthTerm, type Field } from "./terms";
+import { CELL_ZOOM, cellTerm, FIELDS, LANDMARK_TERM, nameLengthTerm, type Field } from "./terms";
 import type { Vocabulary } from "./vocabulary";
 
 export interface Plan {
@@ -26,7 +26,7 @@ interface Choice {
   places: number;
 }
 
-const MAX_PLACES_WEIGHED = 800;
+const MAX_PLACES_WEIGHED = 900;
 /** A guess at the share of matches that each further word leaves. */
 const SHARE_LEFT_BY_WORD = 0.3;
 /** Checking a row costs about as much as reading this many index entries. */
@@ -88,9 +88,18 @@ export function cellWidth(zoom: number): number {
 }
 
 /** Narrows a common lookup to whole names, landmarks and the nine cells round a point. */
-export function lookupAround({ lookup, wholeName }: Plan, [x, y]: XY, zoom: number): string {
+export function lookupAround(
+  { lookup, wholeName, reading }: Plan,
+  [x, y]: XY,
+  zoom: number,
+): string {
   const offsets = [-cellWidth(zoom), 0, cellWidth(zoom)];
   const cells = offsets.flatMap((dx) => offsets.map((dy) => cellTerm([x + dx, y + dy], zoom)));
-  const ways = [wholeName, LANDMARK_TERM, ...cells.map((cell) => `${cell}:*`)];
+  const isBarelyBegun = reading.words.every(({ typed }) => typed.length <= 2);
+  const ways = [
+    isBarelyBegun ? undefined : wholeName,
+    LANDMARK_TERM,
+    ...cells.map((cell) => (zoom < CELL_ZOOM ? `${cell}:*` : cell)),
+  ];
   return `${lookup}&(${ways.filter(Boolean).join("|")})`;
 }

@@ -1,9 +1,8 @@
 import { metersBetween, type FoundPlace, type LatLng } from "@elseway/shared";
 import type { Database } from "../db/client";
-import { project, unitsApart } from "../db/mercator";
 import type { Region } from "../region/region";
 import { findCandidates, type Found } from "./candidates";
-import { cellWidth, planFor } from "./plan";
+import { planFor } from "./plan";
 import { matchOf, standingOf, WEIGHT, type Candidate, type Match, type Viewpoint } from "./ranking";
 import { Query, type Reading } from "./query";
 import { CELL_ZOOM } from "./terms";
@@ -23,7 +22,7 @@ const FEW_RESULTS = 5;
 /** A place that matches the text this much worse than another is noise, however near it is. */
 const MAX_SCORE_BEHIND = 3;
 /** A common word is sought in ever larger cells, and at last everywhere. */
-const CELL_ZOOMS = [CELL_ZOOM, CELL_ZOOM - 2, CELL_ZOOM - 5, undefined];
+const CELL_ZOOMS = [CELL_ZOOM, CELL_ZOOM - 2, CELL_ZOOM - 4, CELL_ZOOM - 7, undefined];
 
 function bestOf(scored: Scored[]): Candidate[] {
   const lowest = Math.max(...scored.map(({ score }) => score)) - MAX_SCORE_BEHIND;
@@ -39,16 +38,14 @@ export async function createPlaceSearch(db: Database, region: Region): Promise<P
   const vocabulary = await loadVocabulary(db, region.id);
 
   async function answer(readings: Reading[], from: Viewpoint): Promise<Scored[]> {
-    const here = project(from.position);
     const found: Found[] = [];
     let plans = readings.flatMap((one) => planFor(one, vocabulary) ?? []).slice(0, MAX_PLANS);
     for (const zoom of CELL_ZOOMS) {
       if (plans.length === 0) break;
       const batch = await findCandidates(db, region.id, plans, from, zoom);
       found.push(...batch);
-      const reach = cellWidth(zoom ?? 0);
-      const close = batch.filter(({ candidate }) => unitsApart(project(candidate), here) < reach);
-      plans = close.length < FEW_RESULTS ? plans.filter((plan) => plan.isCommon) : [];
+      if (batch.some(({ matchesClose }) => matchesClose >= FEW_RESULTS)) break;
+      plans = plans.filter((plan) => plan.isCommon);
     }
     return found.map(({ candidate, plan }) => ({
       ...matchOf(candidate, plan.reading),
