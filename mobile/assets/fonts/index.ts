@@ -3,8 +3,10 @@
 import type { BundledFile } from "../../src/worlds/assetTypes";
 
 export const FONT_FILES: Record<string, BundledFile> = {
+  "Alegreya_700Bold": require("./Alegreya_700Bold.ttf"),
   "ChakraPetch_600SemiBold": require("./ChakraPetch_600SemiBold.ttf"),
   "ChakraPetch_700Bold": require("./ChakraPetch_700Bold.ttf"),
+  "Cinzel_800ExtraBold": require("./Cinzel_800ExtraBold.ttf"),
   "Jersey15_400Regular": require("./Jersey15_400Regular.ttf"),
   "NotoSans_600SemiBold": require("./NotoSans_600SemiBold.ttf"),
   "Orbitron_700Bold": require("./Orbitron_700Bold.ttf"),

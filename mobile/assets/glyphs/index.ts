@@ -3,6 +3,16 @@
 import type { GlyphFiles } from "../../src/worlds/assetTypes";
 
 export const GLYPH_FILES: GlyphFiles = {
+  "Alegreya_700Bold_Italic": {
+    "0-255": require("./Alegreya_700Bold_Italic/0-255.pbf"),
+    "256-511": require("./Alegreya_700Bold_Italic/256-511.pbf"),
+    "512-767": require("./NotoSans_600SemiBold/512-767.pbf"),
+    "768-1023": require("./Alegreya_700Bold_Italic/768-1023.pbf"),
+    "1024-1279": require("./Alegreya_700Bold_Italic/1024-1279.pbf"),
+    "7680-7935": require("./NotoSans_600SemiBold/7680-7935.pbf"),
+    "8192-8447": require("./Alegreya_700Bold_Italic/8192-8447.pbf"),
+    "8448-8703": require("./NotoSans_600SemiBold/8448-8703.pbf"),
+  },
   "ChakraPetch_600SemiBold": {
     "0-255": require("./ChakraPetch_600SemiBold/0-255.pbf"),
     "256-511": require("./ChakraPetch_600SemiBold/256-511.pbf"),
@@ -11,6 +21,16 @@ export const GLYPH_FILES: GlyphFiles = {
     "1024-1279": require("./NotoSans_600SemiBold/1024-1279.pbf"),
     "7680-7935": require("./NotoSans_600SemiBold/7680-7935.pbf"),
     "8192-8447": require("./ChakraPetch_600SemiBold/8192-8447.pbf"),
+    "8448-8703": require("./NotoSans_600SemiBold/8448-8703.pbf"),
+  },
+  "Cinzel_800ExtraBold": {
+    "0-255": require("./Cinzel_800ExtraBold/0-255.pbf"),
+    "256-511": require("./Cinzel_800ExtraBold/256-511.pbf"),
+    "512-767": require("./NotoSans_600SemiBold/512-767.pbf"),
+    "768-1023": require("./NotoSans_600SemiBold/768-1023.pbf"),
+    "1024-1279": require("./NotoSans_600SemiBold/1024-1279.pbf"),
+    "7680-7935": require("./NotoSans_600SemiBold/7680-7935.pbf"),
+    "8192-8447": require("./Cinzel_800ExtraBold/8192-8447.pbf"),
     "8448-8703": require("./NotoSans_600SemiBold/8448-8703.pbf"),
   },
   "Jersey15_400Regular": {

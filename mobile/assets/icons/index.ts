@@ -8,6 +8,8 @@ export const APP_ICON_PICTURES: Record<string, BundledFile> = {
   "cobblestack-island": require("./cobblestack-island-small.jpg"),
   "cobblestack-turn": require("./cobblestack-turn-small.jpg"),
   "default": require("./default-small.jpg"),
+  "elderchart-rose": require("./elderchart-rose-small.jpg"),
+  "elderchart-serpent": require("./elderchart-serpent-small.jpg"),
   "sagebrush-compass": require("./sagebrush-compass-small.jpg"),
   "sagebrush-mesa": require("./sagebrush-mesa-small.jpg"),
 };

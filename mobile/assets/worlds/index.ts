@@ -31,6 +31,20 @@ export const WORLD_ASSETS: Record<string, WorldAssets> = {
       "reward": require("./cobblestack/reward.wav"),
     },
   },
+  "elderchart": {
+    "style": require("./elderchart/style.json"),
+    "spriteSheet": require("./elderchart/sprites.png"),
+    "spriteIndex": require("./elderchart/sprites.json"),
+    "preview": require("./elderchart/preview.jpg"),
+    "sounds": {
+      "sample": require("./elderchart/sample.wav"),
+      "start": require("./elderchart/start.wav"),
+      "turn": require("./elderchart/turn.wav"),
+      "reroute": require("./elderchart/reroute.wav"),
+      "arrival": require("./elderchart/arrival.wav"),
+      "reward": require("./elderchart/reward.wav"),
+    },
+  },
   "sagebrush": {
     "style": require("./sagebrush/style.json"),
     "spriteSheet": require("./sagebrush/sprites.png"),

@@ -1,5 +1,6 @@
 import { afterglow } from "./afterglow";
 import { cobblestack } from "./cobblestack";
+import { elderchart } from "./elderchart";
 import { sagebrush } from "./sagebrush";
 import type { World } from "./types";
 
@@ -9,6 +10,7 @@ export const WORLDS: readonly World[] = [
   afterglow,
   sagebrush,
   cobblestack,
+  elderchart,
 ];
 
 /** Falls back to the first world, so a stored id that has been withdrawn still opens the app. */

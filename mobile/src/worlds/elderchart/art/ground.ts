@@ -1,0 +1,102 @@
+import {
+  byField,
+  byVariant,
+  byZoom,
+  type Expression,
+  farAndNear,
+  is,
+} from "../../../../art/style/expressions";
+import { fill, type Layer, strokes } from "../../../../art/style/layers";
+import { GOLD, INK } from "../palette";
+import { DEEP, FOAM, SHOALS, UMBER } from "./pigments";
+
+const FLAT = { "fill-antialias": false };
+const GREEN = is("kind", "wood", "park", "grass");
+
+/** Rose, saffron, sage, woad and ochre: each as a thin wash, and where it pools at the edge. */
+const WASHES = [
+  ["#F3CBB3", "#D9837A"],
+  ["#F6DC9A", "#E0A93A"],
+  ["#D2DEB2", "#7FAE8A"],
+  ["#CFD4D9", "#8499CF"],
+  ["#EDD6B0", "#C79A6B"],
+  ["#F8EDD0", "#D9BE85"],
+];
+
+function coverPattern(suffix: string): Expression {
+  const table = { sand: `sand${suffix}`, farm: `barley${suffix}`, wood: `greenwood${suffix}` };
+  return byField("kind", table, `meadow${suffix}`);
+}
+
+const LAND: Layer[] = [
+  fill("region", { ...FLAT, "fill-color": "#F6EBCD" }),
+  fill(
+    "cover",
+    { ...FLAT, "fill-color": byZoom([12, "#F0CDB2"], [14, "#F6EBCD"]) },
+    { filter: is("kind", "urban"), maxzoom: 14 },
+  ),
+  fill("block", { ...FLAT, "fill-color": byVariant(WASHES.map(([thin]) => thin)) }),
+  ...strokes("block", [
+    {
+      color: byVariant(WASHES.map(([, pooled]) => pooled)),
+      width: [9, 34],
+      blur: [4.5, 19],
+      offset: [4.5, 17],
+      opacity: 0.75,
+      cap: "butt",
+      join: "miter",
+      minzoom: 14,
+    },
+  ]),
+  fill(
+    "cover",
+    { ...FLAT, "fill-pattern": farAndNear(coverPattern(""), coverPattern("-near")) },
+    { filter: ["!", is("kind", "urban")] },
+  ),
+  ...strokes("cover", [
+    { color: "#6E9860", width: [2.4, 5], blur: [1.6, 3], opacity: 0.5, filter: GREEN, minzoom: 13 },
+  ]),
+  fill("region", { ...FLAT, "fill-pattern": "mottle" }),
+];
+
+/** The ticks go down first, so that the sea covers their wet half. */
+const SEA: Layer[] = [
+  ...strokes("waterway", [
+    { color: GOLD, width: [3.8, 10], minzoom: 13 },
+    { color: SHOALS, width: [2.2, 6.5] },
+  ]),
+  ...strokes("water", [
+    { color: UMBER, width: [13, 24], dash: [0.06, 0.24], opacity: 0.7, minzoom: 14 },
+  ]),
+  fill("water", { ...FLAT, "fill-color": SHOALS }),
+  fill(
+    "depth",
+    {
+      ...FLAT,
+      "fill-color": ["interpolate", ["linear"], ["get", "band"], 0, SHOALS, 4, "#144669", 8, DEEP],
+    },
+    { filter: is("band", 2, 3, 4, 6, 8) },
+  ),
+  fill("water", { ...FLAT, "fill-pattern": farAndNear("waves", "waves-near") }),
+  ...strokes("depth", [
+    { color: FOAM, width: [0.7, 1.4], opacity: 0.55, filter: is("band", 2), minzoom: 13 },
+  ]),
+  ...strokes("water", [
+    { color: INK, width: [5.4, 9.5] },
+    { color: GOLD, width: [3.4, 6.5] },
+  ]),
+];
+
+export const TERRAIN: Layer[] = [...LAND, ...SEA];
+
+/** The true plan of each building, as a faint underdrawing. */
+export const FOOTPRINTS: Layer[] = [
+  fill(
+    "building",
+    { ...FLAT, "fill-color": "#FBF3DE", "fill-opacity": byZoom([15.3, 0], [16, 0.38]) },
+    { minzoom: 15.3 },
+  ),
+  ...strokes("building", [
+    { color: UMBER, width: [0.5, 0.9], opacity: 0.4, cap: "butt", join: "miter", minzoom: 16 },
+  ]),
+];

@@ -1,0 +1,12 @@
+export const MIDNIGHT = "#0C1733";
+export const NAVY = "#12234A";
+export const LAPIS = "#1D3768";
+export const GOLD = "#E3B64F";
+export const PALE_GOLD = "#FBE9A8";
+export const OLD_GOLD = "#B5832A";
+export const IVORY = "#FBF1D4";
+export const VELLUM = "#F1E6C8";
+export const INK = "#35261F";
+export const CRIMSON = "#9C1F35";
+export const WINE = "#7C1528";
+export const RUBY = "#CF3347";
