@@ -1,5 +1,5 @@
 /** Turns an engine's moves into the ones that a passenger would mention. No metre or second is lost. */
-import { rulerAt, type LngLat, type TravelMode } from "@elseway/shared";
+import { rulerAt, turnBetween, type LngLat, type TravelMode } from "@elseway/shared";
 import { bearingOver, turnAcross } from "./course";
 import type { Move } from "./moves";
 import { directionFor } from "./turns";
@@ -8,7 +8,7 @@ type Line = readonly LngLat[];
 
 /** Roads flare where they meet a roundabout, so their direction is taken further out. */
 const ROUNDABOUT_ARM_METERS = [10, 50] as const;
-const JOG_ARM_METERS = [0, 15] as const;
+const JOG_ARM_METERS = 15;
 
 /** Turns this close together are one maneuver: kerbs, traffic islands, the corner of a square. */
 const JOG_LINK_METERS: Record<TravelMode, number> = { drive: 0, cycle: 8, walk: 12 };
@@ -42,11 +42,9 @@ function joinRoundabouts(moves: readonly Move[], line: Line): Move[] {
   });
 }
 
-/** How far to the right of the approach to one point a later point lies. */
-function sidestepMeters(line: Line, fromIndex: number, toIndex: number): number {
-  const [from, to] = [line[fromIndex], line[toIndex]];
+/** How far to the right a point lies, for someone at `from` who faces along `approach`. */
+function sidestepMeters(from: LngLat, approach: number, to: LngLat): number {
   const ruler = rulerAt(from[1]);
-  const approach = bearingOver(line, fromIndex, -JOG_ARM_METERS[1], 0);
   return (
     ruler.distance(from, to) * Math.sin(((ruler.bearing(from, to) - approach) * Math.PI) / 180)
   );
@@ -56,9 +54,11 @@ function asOneMove(jog: readonly Move[], line: Line): Move {
   const move = jog.reduce(joined);
   if (jog.length === 1 || move.action === "depart") return move;
   const lastIndex = jog[jog.length - 1].pointIndex;
-  const direction = directionFor(turnAcross(line, move.pointIndex, lastIndex, JOG_ARM_METERS));
+  const approach = bearingOver(line, move.pointIndex, -JOG_ARM_METERS, 0);
+  const onward = bearingOver(line, lastIndex, 0, JOG_ARM_METERS);
+  const direction = directionFor(turnBetween(approach, onward));
   const crosses = jog.slice(0, -1).some(({ way }) => way === "crossing");
-  const sidestep = sidestepMeters(line, move.pointIndex, lastIndex);
+  const sidestep = sidestepMeters(line[move.pointIndex], approach, line[lastIndex]);
   const whole = { ...move, direction, hasChoice: true, hasRivalAhead: false, atEndOfRoad: false };
 
   if (direction === "straight" && Math.abs(sidestep) < SIDESTEP_METERS) return whole;

@@ -187,6 +187,13 @@ describe("on foot and by bicycle", () => {
       ],
       ["turn-right: Cross the road and turn right onto Mill Lane"],
     ],
+    "a step back before a turn is not a U-turn": [
+      [
+        ["continue:uturn", 179, 2, PATH],
+        ["turn:right", 270, 200, MILL_LANE],
+      ],
+      ["turn-left: Turn left onto Mill Lane"],
+    ],
     "a sidestep is one step": [
       [
         ["turn:left", 270, 10, PATH],
