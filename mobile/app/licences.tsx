@@ -16,7 +16,7 @@ export default function LicencesScreen(): ReactNode {
             <ListRow
               icon={open === name ? "minus" : "plus"}
               title={name}
-              detail={text.split("\n")[0]}
+              detail={text.split(/\n| \(http/)[0]}
               onPress={() => setOpen(open === name ? null : name)}
             />
             {open === name && <Label variant="caption">{text}</Label>}

@@ -37,12 +37,14 @@ export function ActionButton({
   const loud = (kind === "primary" || kind === "danger") && !disabled;
   return (
     <Touch {...touch} label={spokenLabel} disabled={disabled || busy} aria-busy={busy}>
-      <Frame
-        kind={disabled ? "button" : kind}
-        style={[styles.face, compact && styles.compact, disabled && styles.disabled]}
-      >
+      <Frame kind={disabled ? "row" : kind} style={[styles.face, compact && styles.compact]}>
         {busy ? <Spinner /> : icon && <Icon name={icon} size={20} />}
-        <Label variant={loud ? "action" : "control"} centered numberOfLines={2}>
+        <Label
+          variant={loud ? "action" : "control"}
+          tone={disabled ? "textDim" : "text"}
+          centered
+          numberOfLines={2}
+        >
           {label}
         </Label>
       </Frame>
@@ -61,5 +63,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   compact: { minHeight: size.target },
-  disabled: { opacity: 0.5 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
+import { useViewport } from "@/hooks/useViewport";
 import type { AppIcon } from "@/lib/iconShop";
 import { space } from "@/theme";
 import { APP_ICON_PICTURES } from "../../../assets/icons";
@@ -7,6 +8,7 @@ import { ActionButton } from "../ActionButton";
 import { Frame } from "../Frame";
 import { Icon } from "../Icon";
 import { Label } from "../Label";
+import { layout } from "../layout";
 
 interface IconTileProps {
   icon: AppIcon;
@@ -22,7 +24,7 @@ export function IconTile({ icon, balance, onUnlock, onApply }: IconTileProps): R
   return (
     <Frame kind={active ? "chosen" : "row"} role="group" aria-label={name} style={styles.tile}>
       <Image source={APP_ICON_PICTURES[id]} aria-hidden style={styles.picture} />
-      <Label variant="name" centered numberOfLines={1}>
+      <Label variant={useViewport().narrow ? "control" : "name"} centered style={layout.grow}>
         {name}
       </Label>
       <View style={styles.status}>

@@ -6,6 +6,7 @@ import { MAP_CREDIT, PLAN_WORDS } from "@/data/wording";
 import { useCheckout } from "@/hooks/useCheckout";
 import { OFFERED_WORLDS } from "@/hooks/useChooseWorld";
 import { useRuntime } from "@/hooks/useRuntime";
+import { useViewport } from "@/hooks/useViewport";
 import type { PlanId } from "@/lib/records";
 import { openLink } from "@/services/links";
 import type { Plan } from "@/services/types";
@@ -28,6 +29,19 @@ const BENEFITS = [
   { icon: "lock", text: "No account. Your places stay with you" },
 ] as const;
 
+function Benefits(): ReactNode {
+  return (
+    <View style={styles.benefits}>
+      {BENEFITS.map(({ icon, text }) => (
+        <View key={icon} style={layout.row}>
+          <Icon name={icon} size={20} />
+          <Label>{text}</Label>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function renewalTerms({ id, price, trialDays }: Plan): string {
   const charge = `${price} a ${PLAN_WORDS[id].period}`;
   return `${trialDays ? `Free for ${trialDays} days, then ${charge}` : charge}. Renews until you cancel.`;
@@ -39,6 +53,9 @@ export function Offer(): ReactNode {
   const [planId, setPlanId] = useState<PlanId>("yearly");
   const { run, busy, outcome } = useCheckout();
   const chosen = plans.data?.find(({ id }) => id === planId) ?? plans.data?.[0];
+
+  // On a short screen the prices come before the benefits, so that they are in view.
+  const tall = useViewport().height > 780;
 
   const header = (
     <View style={layout.row}>
@@ -78,14 +95,7 @@ export function Offer(): ReactNode {
   return (
     <Page scroll header={header} footer={footer}>
       <WorldFan />
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ icon, text }) => (
-          <View key={icon} style={layout.row}>
-            <Icon name={icon} size={20} />
-            <Label>{text}</Label>
-          </View>
-        ))}
-      </View>
+      {tall && <Benefits />}
       <View>
         {chosen ? (
           <View role="radiogroup" aria-label="Plan" style={layout.stack}>
@@ -116,6 +126,7 @@ export function Offer(): ReactNode {
           Map data {MAP_CREDIT}
         </Label>
       </View>
+      {!tall && <Benefits />}
     </Page>
   );
 }
