@@ -83,7 +83,12 @@ export interface TileLayers {
   /** Polygons: the tile as 64 × 64 square cells, merged by kind. */
   cell: { kind: CellKind };
   /** Polygons at zoom 16: buildings and trees as stacked boxes, from `base` to `top` metres. */
-  cube: { kind: "wall" | "roof" | "trunk" | "leaves"; base: number; top: number; variant: Variant };
+  cube: {
+    kind: "wall" | "roof" | "peak" | "trunk" | "leaves";
+    base: number;
+    top: number;
+    variant: Variant;
+  };
 }
 
 export type TileLayerName = keyof TileLayers;

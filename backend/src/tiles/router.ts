@@ -15,7 +15,7 @@ export interface TilesDeps {
 }
 
 /** Raise this with any change to what a tile holds: phones keep each version's tiles for a year. */
-const TILE_FORMAT = 4;
+const TILE_FORMAT = 5;
 const KEEP_FOREVER = "public, max-age=31536000, immutable";
 const HOME_ZOOM = 14.5;
 

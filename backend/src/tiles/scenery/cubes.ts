@@ -17,25 +17,31 @@ const MAX_STEPS = 3;
 const ROOF_METERS = 1;
 const RAISED_SHARE = 1 / 3;
 
+/** A smaller course on top of a roof, which gives cottages and raised cubes a stepped peak. */
+const PEAK = { points: 9, meters: 2 };
+
 /** A step hides about this much ground behind it under the guidance camera. */
 const HIDDEN_POINTS_PER_STEP = 14;
+
+/** From a junction's middle to the mouths of its streets, plus half a cube. */
+const JUNCTION_POINTS = 28;
 
 /** A tree's boxes from the ground up: the side in points and the top in metres. */
 const TREE_SHAPES = [
   [
-    { kind: "trunk", side: 3, top: 4 },
-    { kind: "leaves", side: 12, top: 9 },
-    { kind: "leaves", side: 6, top: 12 },
+    { kind: "trunk", side: 3, top: 6 },
+    { kind: "leaves", side: 13, top: 11 },
+    { kind: "leaves", side: 7, top: 14 },
   ],
   [
-    { kind: "trunk", side: 3, top: 3 },
-    { kind: "leaves", side: 11, top: 8 },
-    { kind: "leaves", side: 7, top: 10 },
+    { kind: "trunk", side: 3, top: 5 },
+    { kind: "leaves", side: 11, top: 9 },
+    { kind: "leaves", side: 7, top: 12 },
   ],
   [
-    { kind: "trunk", side: 3, top: 4 },
+    { kind: "trunk", side: 3, top: 5 },
     { kind: "leaves", side: 10, top: 11 },
-    { kind: "leaves", side: 5, top: 15 },
+    { kind: "leaves", side: 6, top: 15 },
   ],
 ] as const;
 
@@ -78,7 +84,7 @@ function isClear(terrain: Terrain, middle: Point): boolean {
 function maxStepsAt(terrain: Terrain, { x, y }: Point): number {
   const pixel = pixelAt(x, y);
   return Math.min(
-    Math.floor((terrain.toJunction(pixel) - CUBE_POINTS / 2) / HIDDEN_POINTS_PER_STEP),
+    Math.floor((terrain.toJunction(pixel) - JUNCTION_POINTS) / HIDDEN_POINTS_PER_STEP),
     Math.ceil(terrain.toStreet(pixel) / (1.25 * HIDDEN_POINTS_PER_STEP)),
   );
 }
@@ -128,6 +134,13 @@ export function stackCubes(
         { fields: { kind: "wall", base: 0, top, variant }, parts },
         { fields: { kind: "roof", base: top, top: top + ROOF_METERS, variant }, parts },
       );
+      if (owner === undefined || steps > ownSteps) {
+        const base = top + ROOF_METERS;
+        cubes.push({
+          fields: { kind: "peak", base, top: base + PEAK.meters, variant },
+          parts: [squareAround(middle, PEAK.points)],
+        });
+      }
       fillPolygon(isCrowded, [squareAround(middle, 1.75 * CUBE_POINTS)], 1);
     }
   }
