@@ -18,6 +18,7 @@ import { chromeFonts } from "../steps/fonts";
 import { glyphFile, isComplete } from "../steps/indexes";
 import { spriteSheet } from "../steps/sprites";
 import { composeStyle } from "../style/compose";
+import { stage } from "../tools/scene";
 import { parseView } from "../tools/view";
 import { SAMPLE_RATE } from "../types";
 import { imagesNamed, unsupportedOnPhones } from "./styleChecks";
@@ -79,6 +80,11 @@ for (const world of WORLDS) {
       assert.deepEqual(Object.keys(spriteIndex).sort(), imagesNamed(style));
     });
 
+    test("no line changes its pattern with zoom, which MapLibre GL JS fails to draw", () => {
+      const changing = style.layers.filter(({ paint }) => paint?.["line-pattern"]?.[0] === "step");
+      assert.deepEqual(changing, []);
+    });
+
     test("every map font draws Latin, Greek and Cyrillic names in both cases", () => {
       const letters = new Set((NAMES + NAMES.toUpperCase()).replaceAll(" ", ""));
       for (const family of new Set(
@@ -86,6 +92,7 @@ for (const world of WORLDS) {
       )) {
         const glyphs = glyphsOf(family);
         assert.ok(glyphs.get(" ").advance > 0);
+        assert.ok(glyphs.get("0").height >= glyphs.get("8").height - 1, `${family} has a short 0`);
         for (const letter of letters) {
           const { bitmap, width, height } = glyphs.get(letter) ?? {};
           assert.ok(
@@ -143,6 +150,14 @@ test("the support check notices what only the browser can draw", () => {
   assert.deepEqual(unsupportedOnPhones(layer), ["icon-overlap", "global-state"]);
 });
 
+test("a view is dimmed only when it asks for night", async () => {
+  const style = readJson(`worlds/${WORLDS[0].id}/style.json`);
+  const veil = async (view) =>
+    (await stage(style, parseView(view))).style.layers.find(({ id }) => id === LAYERS.night);
+  assert.equal((await veil("zoom=3&night")).layout.visibility, "visible");
+  assert.equal((await veil("zoom=3")).layout.visibility, "none");
+});
+
 test("all sounds are within 1 dB of each other", () => {
   const levels = WORLDS.flatMap(({ id }) =>
     SOUND_NAMES.map((name) => loudnessDecibels(samplesOf(id, name))),
@@ -173,6 +188,21 @@ test("no coast of the overview jumps across the map at the antimeridian", () => 
       .filter(([lng, lat], n) => lat > -85.1 && Math.abs(lng - ring[n][0]) > 45);
     assert.deepEqual(jumps, []);
   }
+});
+
+test("the squared Earth keeps land and sea where they are", () => {
+  const { geometry } = readJson("overview.json").features.find(
+    ({ properties }) => properties.kind === "squares",
+  );
+  const isLand = (lng, lat) =>
+    geometry.coordinates.some(
+      ([[[west, north], , [east, south]]]) =>
+        lng >= west && lng < east && lat >= south && lat < north,
+    );
+  const [madrid, aliceSprings, chukotka] = [isLand(-3.7, 40.4), isLand(134, -24), isLand(-177, 67)];
+  assert.deepEqual([madrid, aliceSprings, chukotka], [true, true, true]);
+  const [biscay, hudsonBay, caspian] = [isLand(-5, 45.5), isLand(-86, 60), isLand(51, 42)];
+  assert.deepEqual([biscay, hudsonBay, caspian], [false, false, false]);
 });
 
 test("all assets together weigh under 12 MB", () => {

@@ -7,6 +7,7 @@ import { presimplify, simplify } from "topojson-simplify";
 import type { GeometryCollection, Topology } from "topojson-specification";
 import { noise } from "@/worlds/svg";
 import type { OverviewKind } from "../style/overview";
+import { squaredLand } from "./squaredLand";
 
 type Atlas = Topology<{ land: GeometryCollection }>;
 
@@ -60,6 +61,17 @@ function flatRing(ring: Position[]): Position[] {
   return [...flat, [last[0], -POLE_LAT], [first[0], -POLE_LAT], first];
 }
 
+/** Moves holes by whole turns, so that they stay inside an outline that has run on past 180°. */
+function flatPolygon(rings: Position[][]): Position[][] {
+  const [outline, ...holes] = rings.map(flatRing);
+  const middle = outline.reduce((sum, [lng]) => sum + lng, 0) / outline.length;
+  const inside = holes.map((hole) => {
+    const shift = 360 * Math.round((middle - hole[0][0]) / 360);
+    return hole.map(([lng, lat]) => [rounded(lng + shift), lat]);
+  });
+  return [outline, ...inside];
+}
+
 function landOf(atlas: Atlas): MultiPolygon {
   return feature(atlas, atlas.objects.land).features[0].geometry as MultiPolygon;
 }
@@ -69,8 +81,9 @@ function flatLand(): MultiPolygon {
   const isDrawn = (ring: Position[]): boolean =>
     ring.length > 4 && ring.some(([, lat]) => lat > -POLE_LAT);
   const coordinates = landOf(simplify(weighed, SMALLEST_DETAIL_SQUARE_DEGREES))
-    .coordinates.map((rings) => rings.filter(isDrawn).map(flatRing))
-    .filter((rings) => rings.length > 0);
+    .coordinates.map((rings) => rings.filter(isDrawn))
+    .filter((rings) => rings.length > 0)
+    .map(flatPolygon);
   return { type: "MultiPolygon", coordinates };
 }
 
@@ -107,8 +120,10 @@ function point(spot: LngLat): Geometry {
 
 /** Natural Earth's land, with a graticule, a few names and spots for each world's scenery. */
 export function overview(): FeatureCollection {
+  const land = flatLand();
   const features = [
-    shape("land", flatLand()),
+    shape("land", land),
+    shape("squares", squaredLand(land)),
     shape("line", graticule()),
     ...NAMES.map(([kind, name, spot]) => shape(kind, point(spot), { name })),
     ...OPEN_SEA.map((spot, variant) => shape("ornament", point(spot), { variant })),

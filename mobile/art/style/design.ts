@@ -1,5 +1,6 @@
 import type { TileLayers } from "@elseway/shared";
 import type { LightSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { Expression } from "./expressions";
 import type { Layer, Stroke } from "./layers";
 
 /** A colour, under a pattern sprite if there is one. */
@@ -59,8 +60,8 @@ export interface Lettering {
   font: string;
   /** On the home map. */
   size: number;
-  color: string;
-  halo?: string;
+  color: string | Expression;
+  halo?: string | Expression;
   haloWidth?: number;
   uppercase?: boolean;
   /** In ems. */
@@ -75,7 +76,14 @@ export type LabelKind =
 /** What is a world's own about its map, in the order it is drawn. */
 export interface MapDesign {
   /** The whole Earth. Only the seaward half of `coast` shows; `lines` are the graticule. */
-  overview: { sea: Wash; land: Wash; coast: Stroke[]; lines: Stroke[] };
+  overview: {
+    sea: Wash;
+    land: Wash;
+    coast: Stroke[];
+    lines: Stroke[];
+    /** Builds the land of squares while whole countries are in view. */
+    squared?: boolean;
+  };
   /**
    * What the overview fades into outside the loaded region, and the region's border. It also shows
    * while tiles load, so keep it near the colour of the ground.

@@ -5,13 +5,15 @@ import { background, fill, type Layer, type Scope, strokes, symbol } from "./lay
 import { lettered } from "./lettering";
 import { ornamentLayers, standingPictures } from "./scenery";
 
-export type OverviewKind = "land" | "line" | "tree" | "ornament" | "continent" | "ocean";
+export type OverviewKind =
+  "land" | "squares" | "line" | "tree" | "ornament" | "continent" | "ocean";
 
 const EARTH = { source: SOURCES.overview };
 /** The overview's coast is kilometres out, so it fades before it can disagree with the streets. */
 const FADE_ZOOM = 8;
 const GONE_ZOOM = 9.5;
 const DECORATED_BELOW_ZOOM = 6;
+const SQUARED_BELOW_ZOOM = 5;
 // prettier-ignore
 const TAPER: Taper = { out: [[0, 0.4], [4, 1]], in: [20, 1] };
 
@@ -31,18 +33,27 @@ function names(style: Lettering, kind: OverviewKind): Layer {
   return symbol(EARTH, [lettered(style, ["get", "name"])], only(kind, DECORATED_BELOW_ZOOM));
 }
 
+function landLayers({ land, coast, squared }: MapDesign["overview"]): Layer[] {
+  const outlines = squared
+    ? [only("squares", SQUARED_BELOW_ZOOM), { ...only("land"), minzoom: SQUARED_BELOW_ZOOM }]
+    : [only("land")];
+  return outlines.flatMap((scope) => [
+    // The land covers the inner half of these, which leaves rings that spread out to sea.
+    ...strokes(EARTH, coast, { ...scope, taper: TAPER }),
+    fill(EARTH, { "fill-color": land.color }, scope),
+    ...(land.pattern ? [fill(EARTH, { "fill-pattern": land.pattern }, scope)] : []),
+  ]);
+}
+
 /** Everything under the loaded region: the Earth from afar, and uncharted ground from close up. */
 export function overviewLayers({ overview, uncharted, scenery, labels }: MapDesign): Layer[] {
-  const { sea, land, coast, lines } = overview;
+  const { sea, lines } = overview;
   const { far, farScale = 1 } = scenery;
   const treeSize = byZoom([1, 0.35 * farScale], [3, 0.85 * farScale], [6, 1.5 * farScale]);
   return [
     ...flood(sea, { maxzoom: GONE_ZOOM }),
     ...strokes(EARTH, lines, { ...only("line"), taper: TAPER }),
-    // The land covers the inner half of these, which leaves rings that spread out to sea.
-    ...strokes(EARTH, coast, { ...only("land"), taper: TAPER }),
-    fill(EARTH, { "fill-color": land.color }, only("land")),
-    ...(land.pattern ? [fill(EARTH, { "fill-pattern": land.pattern }, only("land"))] : []),
+    ...landLayers(overview),
     ...standingPictures(EARTH, { tree: far.tree }, treeSize, { maxzoom: DECORATED_BELOW_ZOOM }),
     ...ornamentLayers(EARTH, scenery, only("ornament", DECORATED_BELOW_ZOOM)),
     names(labels.water, "ocean"),

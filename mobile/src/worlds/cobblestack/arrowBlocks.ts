@@ -9,7 +9,7 @@ export interface BlockArrow {
 }
 
 /** Lighter shapes get smaller blocks, so that every shaft is three across. */
-const BLOCK_SIZE = 5.6;
+const BLOCK_SIZE = 6.1;
 const EMBLEM_BLOCK_SIZE = 4.9;
 const HALF_SHAFT_BLOCKS = 1.5;
 const HEAD_BLOCKS = 4.3;
@@ -32,18 +32,29 @@ function distanceToSegment([x, y]: Point, [fromX, fromY]: Point, [toX, toY]: Poi
   return Math.hypot(x - fromX - along * dx, y - fromY - along * dy);
 }
 
-/** A line that ends on a row of blocks is cut off square, where it would otherwise be rounded. */
+function distinct(blocks: Point[]): Point[] {
+  return [...new Map(blocks.map((block) => [block.join(), block])).values()];
+}
+
+/** Takes off the lone blocks that stick out where a curve just grazes a row. */
+function smoothed(blocks: Point[]): Point[] {
+  const taken = new Set(blocks.map((block) => block.join()));
+  const has = (x: number, y: number): boolean => taken.has(`${x},${y}`);
+  return blocks.filter(
+    ([x, y]) => (has(x - 1, y) || has(x + 1, y)) && (has(x, y - 1) || has(x, y + 1)),
+  );
+}
+
+/** Upright stretches end square, which gives every arrow a flat tail. */
 function lineBlocks(line: Point[]): Point[] {
-  const squared = line.map(([x, y], index): Point => {
-    const neighbour = index === 0 ? line[1] : index === line.length - 1 && line[index - 1];
-    return neighbour && neighbour[0] === x ? [x, Math.floor(y) + 0.5] : [x, y];
-  });
-  return squared.slice(1).flatMap((to, index) => {
-    const from = squared[index];
+  const blocks = line.slice(1).flatMap((to, index) => {
+    const from = line[index];
+    const isPastEnd = (y: number): boolean => from[0] === to[0] && (y - from[1]) * (y - to[1]) > 0;
     const isOnLine = (block: Point): boolean =>
-      distanceToSegment(block, from, to) < HALF_SHAFT_BLOCKS;
+      distanceToSegment(block, from, to) < HALF_SHAFT_BLOCKS && !isPastEnd(block[1]);
     return blocksNear([from, to], HALF_SHAFT_BLOCKS, isOnLine);
   });
+  return smoothed(distinct(blocks));
 }
 
 /** A head sits on a block and points along a row or a diagonal, which keeps its steps even. */
@@ -68,10 +79,6 @@ function polygonBlocks(polygon: Point[]): Point[] {
     });
     return crossings.length % 2 === 1;
   });
-}
-
-function distinct(blocks: Point[]): Point[] {
-  return [...new Map(blocks.map((block) => [block.join(), block])).values()];
 }
 
 export function inBlocks({ strokes, ghosts, weight, emblem }: ArrowShape): BlockArrow {

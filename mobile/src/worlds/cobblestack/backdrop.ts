@@ -67,7 +67,7 @@ function hillside(width: number, height: number): SvgMarkup {
     filled(terraces(width, height, ridge), "#212A3C"),
     filled(terraces(width, height, turf), "#292226"),
     filled(trunks, "#3D2E28"),
-    filled(crowns + grass, "#254430"),
+    filled(crowns + grass, "#233B2D"),
     filled(walls, "#3F3F4E"),
     filled(roofs, "#55302F"),
     filled(windows, "#6B5A26"),

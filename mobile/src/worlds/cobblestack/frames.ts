@@ -10,6 +10,8 @@ interface Cut {
   shade: string;
   /** The height of the shaded side under the face. */
   depth: number;
+  /** The opacity of the grain, where the usual would be too strong behind text. */
+  grainOpacity?: number;
   trim?: (width: number, height: number) => SvgMarkup;
 }
 
@@ -66,7 +68,7 @@ const CUTS: Record<FrameKind, Cut> = {
   turn: { ...SLAB, trim: moss },
   tab: SLAB,
   row: { light: "#505063", shade: "#302F3B", depth: 2 },
-  chosen: { light: GOLD, shade: GOLD, depth: 2, trim: studs },
+  chosen: { light: GOLD, shade: GOLD, depth: 2, grainOpacity: 0.03, trim: studs },
   chip: KEY,
   button: KEY,
   primary: { light: CREAM, shade: OLD_GOLD, depth: 5 },
@@ -88,7 +90,7 @@ function grain(width: number, height: number, seed: number): string {
 
 export function frame(kind: FrameKind, exactWidth: number, exactHeight: number): SvgMarkup {
   const [width, height] = [Math.round(exactWidth), Math.round(exactHeight)];
-  const { light, shade, depth, trim } = CUTS[kind];
+  const { light, shade, depth, grainOpacity = 0.15, trim } = CUTS[kind];
   const [inner, tall] = [width - 2 * EDGE, height - 2 * EDGE];
   const isFlush = kind === "badge" || kind === "row";
   return [
@@ -97,8 +99,8 @@ export function frame(kind: FrameKind, exactWidth: number, exactHeight: number):
     filled(block(EDGE, EDGE, inner, tall), shade),
     filled(block(EDGE, EDGE, inner - BEVEL, tall - depth), light),
     filled(block(RIM, RIM, inner - 2 * BEVEL, tall - depth - BEVEL), INKS[kind].fill),
-    filled(grain(width, height, 11), WHITE, { "fill-opacity": kind === "primary" ? 0.16 : 0.025 }),
-    filled(grain(width, height, 17), shade, { "fill-opacity": kind === "chosen" ? 0.04 : 0.2 }),
+    filled(grain(width, height, 11), light, { "fill-opacity": grainOpacity }),
+    filled(grain(width, height, 17), shade, { "fill-opacity": grainOpacity }),
     trim?.(width, height) ?? "",
   ].join("");
 }

@@ -1,3 +1,4 @@
+import { resized } from "../../../../art/patterns";
 import { maneuverShape } from "../../arrowShapes";
 import { filled, group, noise, repeat } from "../../svg";
 import type { SvgMarkup } from "../../types";
@@ -7,14 +8,14 @@ import { FERN, GOLD, MOSS, SLATE, STEEL, WHITE } from "../palette";
 import { block } from "../pixels";
 import { EARTH, GROUNDS, LEAVES, MASONRY } from "./materials";
 import { crownedTree, gabledHouse, placed } from "./models";
-import { enlarged, mottle, texture } from "./textures";
+import { mottle, texture } from "./textures";
 import { box, lit, pictured } from "./voxels";
 
 const CRISP = { "shape-rendering": "crispEdges" };
 
 /** The turn card's arrow on a mossy slate. */
 export function goldTurn(): SvgMarkup {
-  const slate = enlarged(
+  const slate = resized(
     texture([10, 10], SLATE, (x, y) => mottle(x, y, 0.24)),
     10,
   );
@@ -27,7 +28,7 @@ export function goldTurn(): SvgMarkup {
   );
   return (
     group(CRISP, slate.markup, filled(moss(10), FERN), filled(moss(7), MOSS)) +
-    group({ transform: "translate(11 15) scale(.76)" }, turn)
+    group({ transform: "translate(9 18) scale(.76)" }, turn)
   );
 }
 

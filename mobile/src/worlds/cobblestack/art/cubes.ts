@@ -1,43 +1,60 @@
-import { byZoom, CLOSE_ZOOM, type Expression, is } from "../../../../art/style/expressions";
+import { resized } from "../../../../art/patterns";
+import {
+  byField,
+  byVariant,
+  byZoom,
+  CLOSE_ZOOM,
+  type Expression,
+  is,
+} from "../../../../art/style/expressions";
 import { extrusion, fill, type Layer } from "../../../../art/style/layers";
 import type { Sprite } from "../../../../art/types";
 import { GLASS, MOSS, SCARLET, TIMBER, WHITE } from "../palette";
 import { painted, strip } from "../pixels";
 import { LEAVES, MASONRY, PANE } from "./materials";
-import { enlarged, mottle, texture } from "./textures";
+import { mottle, texture } from "./textures";
 import { lit } from "./voxels";
 
 /** From zoom 16, buildings and trees are textured extrusions of the tiles' cubes. */
 
-/** One storey of one cube: 16 points along the wall at zoom 16, and 8 m high. */
-// prettier-ignore
-const FRONTS = strip(["clay", "copper", "slate", "oak"], `
-  ................ ................ ................ BBBBBBBBBBBBBBBB
-  ................ ................ ................ B..............B
-  ..BBBB....BBBB.. ..PPPPPPPPPPPP.. ...rrPPPPPPrr... B..BBBB..BBBB..B
-  ..BwuB....BwuB.. ..PwuuuPPwuuuP.. ...rrwuPPwurr... B..BccB..BccB..B
-  ..BuuB....BuuB.. ..PuuuuPPuuuuP.. ...rruuPPuurr... B..BccB..BccB..B
-  ..wwww....wwww.. ..wwwwwwwwwwww.. ....gfggfggf.... B..BBBB..BBBB..B
-  ................ ................ ....BBBBBBBB.... B..............B
-  ssssssssssssssss ssssssssssssssss ssssssssssssssss B..............B
-`);
-
 type Style = keyof typeof MASONRY;
 
+/** Half of one storey of one cube, which is 16 points along the wall at zoom 16, and 8 m high. */
+// prettier-ignore
+const BAYS = strip<Style>(["clay", "copper", "slate", "oak"], `
+  ssssssssssssssss ssssssssssssssss ssssssssssssssss ssssssssssssssss
+  ................ ................ ................ ................
+  ................ ................ ................ ................
+  ......BBBB...... ...PPPPPPPPPP... ...rrPPPPPPrr... ....BBBBBBBBB...
+  .....BwuuuB..... ...PuuuuwuuuP... ...rrwuuuuurr... ....BuuuBuuuB...
+  ....BwuuuuuB.... ...PuuuwuuuuP... ...rruuuuuurr... ....BuuuBuuuB...
+  ....BuuuuuuB.... ...PuuwuuuuUP... ...rruuuuuUrr... ....BuuuBuuuB...
+  ....BuuuuuUB.... ...PuuuuuuUUP... ...rruuuuUUrr... ....BBBBBBBBB...
+  ....BuuuuUUB.... ...PuuuuuUUUP... ...rruuuUUUrr... ....BuuUBuUUB...
+  ....BuuuUUUB.... ...PuuuuUUUUP... ...rrfuUUfUrr... ....BuUUBUUUB...
+  ....BBBBBBBB.... ...PuuuUUUUUP... ....gggfggggf... ....BBBBBBBBB...
+  ...wwwwwwwwww... ...PPPPPPPPPP... ....BBBBBBBB.... ................
+  ....ssssssss.... ................ ................ ................
+  ................ ................ ................ ................
+  ................ ................ ................ ................
+  ................ ................ ................ rrrrrrrrrrrrrrrr
+`);
+
 function wall(style: Style): Sprite {
-  const { wall: color, roof: shutters } = MASONRY[style];
-  const front = painted(FRONTS[style], {
-    s: lit(color, 0.86),
-    B: lit(TIMBER, 1.15),
+  const { wall: color, roof: trim } = MASONRY[style];
+  const bay = painted(BAYS[style], {
+    s: lit(color, 0.84),
+    B: TIMBER,
     P: PANE,
-    r: shutters,
+    r: lit(trim, 0.8),
     g: MOSS,
     f: SCARLET,
+    U: "#6FBDF0",
     u: GLASS,
-    c: "#FFF0B0",
     w: WHITE,
   });
-  return texture([16, 8], color, (x, y) => mottle(x / 4 + (y % 2) / 2, y, 0.08), front);
+  const bricks = (x: number, y: number): number => mottle(x / 4 + ((y >> 1) % 2) / 2, y / 2, 0.1);
+  return resized(texture([16, 16], color, bricks, bay), 0.5);
 }
 
 /** Staggered shingles inside a darker edge, so that each cube of a wide roof can be counted. */
@@ -67,7 +84,7 @@ function share(kind: string, remainders: number[], outOf: number): Expression {
 
 function leaves(tree: keyof typeof LEAVES, remainders: number[]): Cladding {
   const tile = foliage(LEAVES[tree]);
-  return { name: `leaves-${tree}`, tile, filter: share("leaves", remainders, 10) };
+  return { name: `leaves-${tree}`, tile, filter: share("leaves", remainders, 14) };
 }
 
 const CLADDINGS: Cladding[] = [
@@ -75,9 +92,9 @@ const CLADDINGS: Cladding[] = [
     { name: `wall-${style}`, tile: wall(style), filter: share("wall", [index], length) },
     { name: `roof-${style}`, tile: roof(style), filter: share("roof", [index], length) },
   ]),
-  leaves("oak", [0, 2, 4, 6]),
-  leaves("birch", [1, 5, 8]),
-  leaves("pine", [3, 7]),
+  leaves("oak", [0, 2, 4, 6, 10, 12]),
+  leaves("birch", [1, 5, 8, 11]),
+  leaves("pine", [3, 7, 13]),
   leaves("cherry", [9]),
 ];
 
@@ -86,7 +103,7 @@ const ZOOMS = [CLOSE_ZOOM, 17, 18];
 
 export const CUBE_SPRITES: Record<string, Sprite> = Object.fromEntries(
   CLADDINGS.flatMap(({ name, tile }) =>
-    ZOOMS.map((zoom) => [`${name}-${zoom}`, enlarged(tile, 2 ** (zoom - CLOSE_ZOOM))]),
+    ZOOMS.map((zoom) => [`${name}-${zoom}`, resized(tile, 2 ** (zoom - CLOSE_ZOOM))]),
   ),
 );
 
@@ -108,8 +125,13 @@ function stacked(look: Parameters<typeof extrusion>[1], filter: Expression): Lay
   );
 }
 
+const PEAK_COLOR = byVariant(Object.values(MASONRY).map((masonry) => lit(masonry.roof, 1.06)));
+
 export const CUBES: Layer[] = [
-  stacked({ "fill-extrusion-color": TIMBER }, is("kind", "trunk")),
+  stacked(
+    { "fill-extrusion-color": byField<string | Expression>("kind", { trunk: TIMBER }, PEAK_COLOR) },
+    is("kind", "trunk", "peak"),
+  ),
   ...CLADDINGS.map(({ name, filter }) =>
     stacked({ "fill-extrusion-pattern": fitted(name) }, filter),
   ),

@@ -1,4 +1,5 @@
 import type { CellKind } from "@elseway/shared";
+import { resized } from "../../../../art/patterns";
 import {
   byZoom,
   type Expression,
@@ -13,7 +14,8 @@ import type { SvgMarkup } from "../../types";
 import { COAL, CREAM, WHITE } from "../palette";
 import { block } from "../pixels";
 import { EARTH, FOAM, GROUNDS, LEAVES } from "./materials";
-import { enlarged, mottle, texture } from "./textures";
+import { mitred } from "./roads";
+import { mottle, texture } from "./textures";
 
 /** The ground is the tiles' square cells, each showing a texture of 4 × 4 texels. */
 
@@ -58,9 +60,9 @@ function cells(color: string, count: number, details: SvgMarkup = ""): Sprite {
   return texture(
     [side, side],
     color,
-    (x, y) => mottle(x / CELL_TEXELS, y / CELL_TEXELS, 0.07) + mottle(x, y, 0.055, 9),
-    filled(joints(0), WHITE, { "fill-opacity": 0.06 }) +
-      filled(joints(CELL_TEXELS - 0.25), COAL, { "fill-opacity": 0.09 }) +
+    (x, y) => mottle(x / CELL_TEXELS, y / CELL_TEXELS, 0.09) + mottle(x, y, 0.085, 9),
+    filled(joints(0), WHITE, { "fill-opacity": 0.08 }) +
+      filled(joints(CELL_TEXELS - 0.25), COAL, { "fill-opacity": 0.12 }) +
       details,
   );
 }
@@ -69,29 +71,25 @@ function groundTile(kind: CellKind, count: number): Sprite {
   return cells(GROUNDS[kind], count, DETAILS[kind]?.(count * CELL_TEXELS));
 }
 
-const WET: CellKind[] = ["deep", "water", "shallow"];
-const DRY: CellKind[] = ["sand", "grass", "park", "wood", "farm", "verge"];
-
 export const UNBUILT = "#66805A";
 
 export const GROUND_SPRITES: Record<string, Sprite> = {
-  unbuilt: enlarged(cells(UNBUILT, 4), 4),
+  unbuilt: resized(cells(UNBUILT, 4), 4),
   ...Object.fromEntries(
-    [...WET, ...DRY].flatMap((kind) => [
-      [kind, enlarged(groundTile(kind, 8), 2)],
-      [`${kind}-near`, enlarged(groundTile(kind, 4), 4)],
+    (Object.keys(GROUNDS) as CellKind[]).flatMap((kind) => [
+      [kind, resized(groundTile(kind, 8), 2)],
+      [`${kind}-near`, resized(groundTile(kind, 4), 4)],
     ]),
   ),
 };
 
 /** Tiles stop at zoom 16, so a cell is twice as large from 17 on, and its texture with it. */
-function ground(kind: CellKind): Layer {
-  const pattern: Expression = ["step", ["zoom"], kind, GUIDANCE_ZOOM, `${kind}-near`];
-  return fill(
-    "cell",
-    { "fill-pattern": pattern, "fill-antialias": false },
-    { filter: is("kind", kind) },
-  );
+function ground(...kinds: CellKind[]): Layer[] {
+  return kinds.map((kind) => {
+    const pattern: Expression = ["step", ["zoom"], kind, GUIDANCE_ZOOM, `${kind}-near`];
+    const paint = { "fill-pattern": pattern, "fill-antialias": false };
+    return fill("cell", paint, { filter: is("kind", kind) });
+  });
 }
 
 /** Every shore is a row of sand, so only the sand is drawn again, lower down, to make the bank. */
@@ -116,8 +114,12 @@ function bank(): Layer[] {
 
 export const TERRAIN: Layer[] = [
   fill("region", { "fill-color": GROUNDS.grass, "fill-antialias": false }),
-  ...WET.map(ground),
+  ...ground("shallow"),
   ...bank(),
-  ...DRY.map(ground),
-  ...strokes("waterway", [{ color: GROUNDS.shallow, width: [3, 9], cap: "square", join: "miter" }]),
+  ...ground("sand", "grass", "park", "wood", "farm", "verge"),
+  ...strokes("waterway", mitred({ color: GROUNDS.shallow, width: [3, 9] }), {
+    factor: ["case", is("kind", "river"), 2.5, 1],
+  }),
+  // These come last to cover the centre line of a river that also has an area.
+  ...ground("water", "deep"),
 ];

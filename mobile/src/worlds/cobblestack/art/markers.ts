@@ -1,9 +1,10 @@
+import { resized } from "../../../../art/patterns";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
 import { filled, group } from "../../svg";
+import type { SvgMarkup } from "../../types";
 import { PAINTS, PICTURES } from "../icons";
-import { BRONZE, COAL, GOLD, SLATE, WHITE } from "../palette";
+import { BRONZE, COAL, GOLD, PLANK, SLATE, TIMBER, WHITE } from "../palette";
 import { type Bitmap, bitmap, block, notched, painted } from "../pixels";
-import { enlarged } from "./textures";
 
 const DART = bitmap(`
   ....................
@@ -54,18 +55,18 @@ const BANNER = bitmap(`
 `);
 
 const CHEVRON = bitmap(`
-  ##...
-  .##..
-  ..##.
-  ...##
-  ..##.
-  .##..
-  ##...
+  ###...
+  .###..
+  ..###.
+  ...###
+  ..###.
+  .###..
+  ###...
 `);
 
 function sprite(rows: Bitmap, scale: number, colors = PAINTS): Sprite {
   const markup = painted(rows, colors);
-  return enlarged({ width: rows[0].length, height: rows.length, markup }, scale);
+  return resized({ width: rows[0].length, height: rows.length, markup }, scale);
 }
 
 /** A slate in a white frame, on a stepped point. */
@@ -79,20 +80,30 @@ function pin(picture: Bitmap): Sprite {
   return { width: 30, height: 35, markup: markup.join("") };
 }
 
-function plate(markup: string): Sprite {
+function rimmed(rim: string, face: string): SvgMarkup {
+  return (
+    filled(notched(0, 0, 32, 24, 1.5), COAL) +
+    filled(block(1.5, 1.5, 29, 21), rim) +
+    filled(block(3, 3, 26, 18), face)
+  );
+}
+
+function tinted(color: string): SvgMarkup {
+  return filled(notched(0, 1, 32, 22, 2), color, { "fill-opacity": 0.9 });
+}
+
+function plate(markup: SvgMarkup): Sprite {
   return { width: 32, height: 24, markup, stretch: { x: 8, y: 5 } };
 }
 
-export const MARKERS: Record<RequiredSprite | "nameplate", Sprite> = {
+export const MARKERS: Record<RequiredSprite, Sprite> & Record<string, Sprite> = {
   puck: sprite(DART, 3.5),
   destination: sprite(BANNER, 3),
   "route-mark": sprite(CHEVRON, 2.5, { "#": BRONZE }),
-  plate: plate(
-    filled(notched(0, 0, 32, 24, 1.5), COAL) +
-      filled(block(1.5, 1.5, 29, 21), GOLD) +
-      filled(block(3, 3, 26, 18), COAL),
-  ),
-  nameplate: plate(filled(notched(0, 1, 32, 22, 2), COAL, { "fill-opacity": 0.84 })),
+  plate: plate(rimmed(GOLD, COAL)),
+  signboard: plate(rimmed(PLANK, TIMBER)),
+  "water-plate": plate(tinted("#14264F")),
+  "park-plate": plate(tinted("#17381B")),
   "pin-food": pin(PICTURES.food),
   "pin-coffee": pin(PICTURES.coffee),
   "pin-bar": pin(PICTURES.bar),

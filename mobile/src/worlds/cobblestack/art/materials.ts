@@ -16,7 +16,7 @@ export const GROUNDS: Record<CellKind, string> = {
   park: "#66AE3C",
   wood: "#3F8232",
   farm: "#B5B04C",
-  verge: "#9AA851",
+  verge: "#A39B58",
 };
 
 export interface Masonry {
@@ -25,10 +25,10 @@ export interface Masonry {
 }
 
 export const MASONRY = {
-  clay: { wall: "#F0CBA2", roof: "#D25B42" },
+  clay: { wall: "#F5D0AC", roof: "#D25B42" },
   copper: { wall: "#E2E5EB", roof: "#45A8A0" },
   slate: { wall: PLASTER, roof: STEEL },
-  oak: { wall: "#F0D596", roof: "#AE763B" },
+  oak: { wall: "#FAE3A4", roof: "#B98044" },
 } satisfies Record<string, Masonry>;
 
 export const LEAVES = {

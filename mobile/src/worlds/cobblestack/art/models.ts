@@ -151,7 +151,7 @@ export const TUG: Box[] = [
   box(WHITE, [2, 0, 11], [2, 2, 2]),
 ];
 
-const WHALE_HIDE = "#6F86B8";
+const WHALE_HIDE = "#93A9D1";
 
 export const WHALE: Box[] = [
   box(FOAM, [-1, 2, -1], [8, 11, 1]),

@@ -12,7 +12,7 @@ function onLand(model: Box[]): Sprite {
 }
 
 function afloat(model: Box[]): Sprite {
-  return pictured(model, { unit: 2.5, outline: 0 });
+  return pictured(model, { unit: 2.25, outline: 0 });
 }
 
 function inEachMasonry(name: string, build: (masonry: Masonry) => Box[]): Sprites {
@@ -59,6 +59,7 @@ const GROVE = ["oak", "lime", "pine", "elm", "", "birch", "oak", "pine", "lime"]
 /** Some plots are left bare, which keeps a dense town calm enough to read. */
 export const SCENERY: SceneryDesign = {
   layout: "rows",
+  farScale: 1.06,
   far: {
     tree: [...GROVE, ...GROVE, ...GROVE, "cherry"],
     house: [...Object.keys(HOUSES), "", "", ""],

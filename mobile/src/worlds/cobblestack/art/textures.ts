@@ -1,5 +1,5 @@
 import type { Sprite } from "../../../../art/types";
-import { filled, group, noise, repeat } from "../../svg";
+import { filled, noise, repeat } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { block } from "../pixels";
 import { lit } from "./voxels";
@@ -22,12 +22,4 @@ export function texture(
     repeat(width, (x) => filled(block(x, y, 1), lit(color, 1 + shade(x, y)))),
   );
   return { width, height, markup: texels + details };
-}
-
-export function enlarged({ width, height, markup }: Sprite, scale: number): Sprite {
-  return {
-    width: width * scale,
-    height: height * scale,
-    markup: group({ transform: `scale(${scale})` }, markup),
-  };
 }

@@ -26,8 +26,8 @@ interface Staging {
 
 // prettier-ignore
 const FACES: { toward: Spot; light: number; corners: Spot[] }[] = [
-  { toward: [0, 0, 1], light: 1.12, corners: [[0, 0, 1], [1, 0, 1], [1, 1, 1], [0, 1, 1]] },
-  { toward: [0, 1, 0], light: 0.93, corners: [[0, 1, 0], [1, 1, 0], [1, 1, 1], [0, 1, 1]] },
+  { toward: [0, 0, 1], light: 1.18, corners: [[0, 0, 1], [1, 0, 1], [1, 1, 1], [0, 1, 1]] },
+  { toward: [0, 1, 0], light: 0.95, corners: [[0, 1, 0], [1, 1, 0], [1, 1, 1], [0, 1, 1]] },
   { toward: [1, 0, 0], light: 0.72, corners: [[1, 0, 0], [1, 1, 0], [1, 1, 1], [1, 0, 1]] },
 ];
 const SPECKLE = 0.09;
