@@ -22,8 +22,16 @@ const BASELINE = 25;
 const OVERSAMPLE = 4;
 const MARGIN = (BORDER + 2) * OVERSAMPLE;
 
+/** Some faces default to old-style numerals, in which "10th" reads as "1oth". */
+class LiningCanvas extends Canvas {
+  constructor(width: number, height: number) {
+    super(width, height);
+    this.getContext("2d").fontVariantNumeric = "lining-nums";
+  }
+}
+
 // TinySDF draws on an OffscreenCanvas, which Node lacks.
-Object.assign(globalThis, { OffscreenCanvas: Canvas });
+Object.assign(globalThis, { OffscreenCanvas: LiningCanvas });
 
 function capitalHeight(family: string): number {
   const font = openFont(family);
