@@ -7,6 +7,8 @@ import { CREAM, SOOT, STAIN, TAN } from "./palette";
 const SHAFT: ArrowBuild = { shaftWidth: 13, headLength: 8, headWidth: 13 };
 const STAMPED: ArrowBuild = { shaftWidth: 15, headLength: 27, headWidth: 44 };
 const OUTLINE = { stroke: SOOT, "stroke-width": 2, "stroke-linejoin": "round" };
+/** Any thinner, and a roundabout's head is lost in its outline. */
+const LIGHTEST_WEIGHT = 0.8;
 const FEATHER_RED = "#E0492F";
 
 function feathers({ shaft: [[x, y]] }: ArrowStroke, weight: number): SvgMarkup {
@@ -38,9 +40,20 @@ function fletched(shape: ArrowShape): SvgMarkup {
   ].join("");
 }
 
+function paintedEmblem(shape: ArrowShape): SvgMarkup {
+  return [
+    silhouette(shape, SHAFT, SOOT, 4.6),
+    silhouette(shape, SHAFT, CREAM, 3),
+    silhouette(shape, SHAFT, FEATHER_RED),
+  ].join("");
+}
+
 /** Small arrows are stamped in plain ink, since feathers there would read as a second head. */
 export function arrow(shape: ArrowShape, variant: ArrowVariant, ink: Ink): SvgMarkup {
-  if (variant === "hero") return fletched(shape);
+  if (variant === "hero") {
+    const weight = Math.max(shape.weight, LIGHTEST_WEIGHT);
+    return shape.emblem ? paintedEmblem(shape) : fletched({ ...shape, weight });
+  }
   const stamp = silhouette(shape, STAMPED, ink.text);
   const ghosts = ghostLines(shape, ink.textDim, 13, 0.35);
   return group({ opacity: variant === "faint" ? 0.36 : 1 }, ghosts, stamp);

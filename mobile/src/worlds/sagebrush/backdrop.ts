@@ -6,12 +6,14 @@ import {
   group,
   noise,
   repeat,
+  spokesPath,
+  starPath,
   stroked,
   verticalGradient,
 } from "../svg";
 import type { SvgMarkup } from "../types";
 import { INKS } from "./inks";
-import { SAGUARO, spokesPath } from "./outlines";
+import { SAGUARO } from "./outlines";
 import { CREAM, STAIN } from "./palette";
 
 const SHEET = INKS.ground.fill;
@@ -54,6 +56,17 @@ function margins(width: number, height: number): SvgMarkup {
   return stroked(down(3) + down(6), STAIN, 0.7, FADED) + stroked(down(4.5), STAIN, 3, bars);
 }
 
+function northPoint(centre: Point): SvgMarkup {
+  const star = starPath(centre, 62, 9, 4);
+  const dial =
+    circlePath(...centre, 40) + circlePath(...centre, 45) + spokesPath(centre, 40, 45, 48);
+  return (
+    stroked(dial + starPath(centre, 36, 13, 8), STAIN, 0.8, FADED) +
+    filled(star, SCORCHED, { ...FADED, stroke: STAIN }) +
+    stroked(spokesPath(centre, 0, 60, 4), STAIN, 0.8, FADED)
+  );
+}
+
 function cactus(x: number, y: number, scale: number): SvgMarkup {
   const pen = { ...FADED, stroke: STAIN, "stroke-width": 1 / scale };
   return filled(SAGUARO, "#C6B97E", { ...pen, transform: `translate(${x} ${y}) scale(${scale})` });
@@ -86,6 +99,7 @@ export function backdrop(width: number, height: number): SvgMarkup {
     verticalGradient("sheet", SCORCHED, SHEET, SHEET, SHEET, SHEET, SHEET),
     filled(boxPath(0, 0, width, height), "url(#sheet)"),
     views,
+    northPoint([width - 92, height * 0.47]),
     flecks(width, height),
     folds(width, height),
     margins(width, height),

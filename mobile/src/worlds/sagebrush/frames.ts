@@ -1,7 +1,17 @@
-import { boxPath, circlePath, filled, group, noise, repeat, stroked } from "../svg";
+import {
+  boxPath,
+  circlePath,
+  filled,
+  group,
+  noise,
+  repeat,
+  starPath,
+  stroked,
+  ticketPath,
+} from "../svg";
 import type { FrameKind, SvgMarkup } from "../types";
 import { INKS } from "./inks";
-import { roughPath, starPath, ticketPath } from "./outlines";
+import { roughPath } from "./outlines";
 import { BRASS, CREAM, GILT, INK, OXBLOOD, RED, SEPIA, SOOT, STAIN, TAN, WOOD } from "./palette";
 
 type Painter = (width: number, height: number, fill: string) => SvgMarkup;

@@ -1,8 +1,7 @@
 import { polar } from "../arrowShapes";
 import { ICON_LINES } from "../iconLines";
-import { boxPath, circlePath, filled, polygonPath, stroked } from "../svg";
+import { boxPath, circlePath, filled, polygonPath, spokesPath, starPath, stroked } from "../svg";
 import type { IconName, Ink, SvgMarkup } from "../types";
-import { spokesPath, starPath } from "./outlines";
 import { BRASS, INK, RED, STAIN } from "./palette";
 
 /** A two-colour print, laid down in this order. */
@@ -48,9 +47,10 @@ const WOODCUTS: Partial<Record<IconName, Woodcut>> = {
     hairlines: "M16.3 15h6l-1 7h-4Z",
   },
   grocery: {
-    block: "M5.5 7h13q3.4 7.8 0 15.5h-13Q2.1 14.8 5.5 7Z",
-    cuts: "M3.5 10.3h17M3.5 19.2h17M8 12.4q-.4 2.4 0 4.7M12 12.4v4.7M16 12.4q.4 2.4 0 4.7",
-    spot: "M6 6.3a2.6 2.6 0 0 1 3.6-3 2.45 2.45 0 0 1 4.8 0 2.6 2.6 0 0 1 3.6 3Z",
+    block: "M6.2 1.5h11.6q5.4 10.5 0 21H6.2q-5.4-10.5 0-21Z",
+    hollows: boxPath(3, 4.4, 18, 3.6) + boxPath(3, 16, 18, 3.6),
+    cuts: "M7.8 9.8v4.4M12 9.8v4.4M16.2 9.8v4.4",
+    spot: boxPath(3.8, 5.2, 16.4, 2, 0.8) + boxPath(3.8, 16.8, 16.4, 2, 0.8),
   },
   place: {
     block: "M12 23 5.6 14.3a8 8 0 1 1 12.8 0Z",

@@ -15,8 +15,8 @@ export const sagebrush: World = {
   statusBar: "dark",
   inks: INKS,
   fonts: {
-    display: { family: "Rye_400Regular" },
-    text: { family: "ZillaSlab_600SemiBold", scale: 1.05 },
+    display: { family: "Rye_400Regular", scale: 1.08 },
+    text: { family: "ZillaSlab_700Bold", scale: 1.03 },
     names: { family: "ZillaSlab_700Bold", scale: 1.05 },
     numerals: { family: "ZillaSlab_700Bold", scale: 1.05 },
   },

@@ -9,6 +9,8 @@ function onPaint(fill: string): Ink {
   return { fill, text: CREAM, textDim: BUFF, accent: GILT };
 }
 
+/** Rye's inlaid letters look dimmer than they are, so main actions get a whiter paint. */
+const WHITEWASH = "#FFFBEE";
 const RED_INK = "#9E1C14";
 const DEEP = { textDim: "#5A3A1B", accent: "#86160F" };
 
@@ -22,8 +24,8 @@ export const INKS: Record<Surface, Ink> = {
   chosen: onPaint(LEATHER),
   chip: onPaper(CREAM),
   button: onPaper(BUFF),
-  primary: onPaint(SIGN_GREEN),
-  danger: { fill: RED, text: CREAM, textDim: CREAM, accent: CREAM },
+  primary: { ...onPaint(SIGN_GREEN), text: WHITEWASH },
+  danger: { fill: RED, text: WHITEWASH, textDim: CREAM, accent: CREAM },
   control: onPaper(CREAM),
   badge: onPaper(BUFF),
   notice: { ...onPaper("#F4CE72"), ...DEEP },

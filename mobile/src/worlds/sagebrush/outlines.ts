@@ -1,20 +1,5 @@
-import { type Point, polar } from "../arrowShapes";
-import { linePath, noise, polygonPath, repeat } from "../svg";
-
-/** Path data for the shapes that the chrome and the map both use. */
-
-/** A box with a round bite out of each corner. An inset keeps parallel to the bites. */
-export function ticketPath(width: number, height: number, notch: number, inset = 0): string {
-  const radius = notch + inset;
-  const reach = Math.round(Math.sqrt(radius ** 2 - inset ** 2) * 10) / 10;
-  const [right, bottom] = [width - inset, height - inset];
-  const bite = `A${radius} ${radius} 0 0 0 `;
-  return (
-    `M${reach} ${inset}H${width - reach}${bite}${right} ${reach}` +
-    `V${height - reach}${bite}${width - reach} ${bottom}` +
-    `H${reach}${bite}${inset} ${height - reach}V${reach}${bite}${reach} ${inset}Z`
-  );
-}
+import type { Point } from "../arrowShapes";
+import { noise, polygonPath } from "../svg";
 
 interface Roughness {
   /** The distance between bends in the edge. */
@@ -39,21 +24,6 @@ export function roughPath(width: number, height: number, roughness: Roughness): 
     ]);
   });
   return polygonPath(bends);
-}
-
-/** Lines that spread evenly from a centre, starting straight up. */
-export function spokesPath(centre: Point, inner: number, outer: number, count: number): string {
-  return repeat(count, (spoke) =>
-    linePath([inner, outer].map((radius) => polar(centre, radius, (spoke * 360) / count))),
-  );
-}
-
-export function starPath(centre: Point, outer: number, inner = outer * 0.42, tips = 5): string {
-  return polygonPath(
-    Array.from({ length: tips * 2 }, (_, index) =>
-      polar(centre, index % 2 ? inner : outer, (index * 180) / tips),
-    ),
-  );
 }
 
 /** A saguaro 30 high, with its foot at 0,0. */

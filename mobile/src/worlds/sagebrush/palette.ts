@@ -12,7 +12,7 @@ export const BRASS = "#D9A43B";
 export const GILT = "#F2C566";
 export const SAGE = "#A6A168";
 export const SIGN_GREEN = "#234B40";
-/** On the map, red belongs to the journey and its markers. Scenery makes do with rust. */
+/** On land, red belongs to the journey and its markers. Buildings make do with rust. */
 export const RED = "#B8231A";
 export const RUST = "#B06A40";
 export const OXBLOOD = "#6E120C";

@@ -40,7 +40,7 @@ export function mesaTrail(): SvgMarkup {
     filled(SQUARE, "url(#sky)"),
     stroked(clouds, CREAM, 2.2, { "stroke-opacity": 0.35 }),
     filled(circlePath(52, 46, 21), CREAM, PEN),
-    stroked("M45 39q3.5-3 6 1 2.5-4 6-1M57 46q2-2 3.5.5 1.5-2.5 3.5-.5", INK, 1),
+    stroked("M62 19q3.5-3 6 1 2.5-4 6-1M77 23q2-2 3.5.5 1.5-2.5 3.5-.5", INK, 1),
     filled(
       "M-2 66V50l6-4 2-16 3-2h15l3 3 1 15 3 2 1-11h3l1 15 14 14ZM60 66l10-9 2-13h9l1 6 2-4h5l2 11 11 5v4Z",
       "#9A4522",

@@ -1,6 +1,5 @@
-import { boxPath, circlePath, filled, repeat, stroked } from "../../svg";
+import { boxPath, circlePath, filled, repeat, spokesPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
-import { spokesPath } from "../outlines";
 import { BRASS, BUFF, CREAM, INK, RED } from "../palette";
 import { type Engraving, finePen, hatching, pen, ruled, tint } from "./engraving";
 import { WATER_INK } from "./tints";

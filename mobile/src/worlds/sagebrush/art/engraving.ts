@@ -1,7 +1,7 @@
+import { onItsFoot } from "../../../../art/figures";
 import type { Sprite } from "../../../../art/types";
-import { circlePath, element, filled, group, stroked } from "../../svg";
+import { circlePath, element, filled, group, spokesPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
-import { spokesPath } from "../outlines";
 import { INK } from "../palette";
 
 /** The engraver's tools. Outlines take the pen of the sprite that they end up in. */
@@ -26,9 +26,6 @@ const RULING_PATTERNS = Object.entries(RULINGS).map(([id, lines]) =>
     stroked(lines, INK, 0.55, { "stroke-opacity": id === "hatch" ? 0.9 : 0.6 }),
   ),
 );
-
-/** Room under the foot for the outline and the shadow. */
-const FOOT_MARGIN = 4;
 
 export function ruled(d: string, color: string, ruling: keyof typeof RULINGS): SvgMarkup {
   return tint(d, color) + filled(d, `url(#${ruling})`);
@@ -67,10 +64,7 @@ export function inked({ parts }: Engraving, transform: string, penWidth = 1.25):
 }
 
 export function printed(engraving: Engraving, scale = 1, penWidth?: number): Sprite {
-  const width = Math.ceil(engraving.width * scale);
-  const height = Math.ceil((engraving.height + FOOT_MARGIN) * scale);
-  const transform = `translate(${width / 2} ${height - FOOT_MARGIN * scale}) scale(${scale})`;
-  return { width, height, markup: inked(engraving, transform, penWidth) };
+  return onItsFoot(engraving, scale, (transform) => inked(engraving, transform, penWidth));
 }
 
 /** Each picture as "NAME-near", and as "NAME" at half size with a pen that stays bold. */

@@ -1,5 +1,5 @@
+import { patternedCover } from "../../../../art/style/cover";
 import {
-  byField,
   byVariant,
   byZoom,
   CLOSE_ZOOM,
@@ -9,14 +9,10 @@ import {
 } from "../../../../art/style/expressions";
 import { fill, type Layer, line, strokes } from "../../../../art/style/layers";
 import { INK, PAPER, SEPIA, TAN } from "../palette";
-import { OPEN_WATER, SHALLOWS, WATER_INK } from "./tints";
+import { FADED_INK, OPEN_WATER, SHALLOWS, WATER_INK } from "./tints";
 
 const FLAT = { "fill-antialias": false };
 const CLOSE = { minzoom: CLOSE_ZOOM };
-
-function coverPattern(suffix: string): Expression {
-  return byField("kind", { sand: `sand${suffix}`, farm: `furrows${suffix}` }, `prairie${suffix}`);
-}
 
 function offshore(atShore: string | number, farOut: string | number): Expression {
   return ["interpolate", ["linear"], ["get", "band"], 0, atShore, 8, farOut];
@@ -32,13 +28,9 @@ export const TERRAIN: Layer[] = [
   ),
   fill("block", {
     ...FLAT,
-    "fill-color": byVariant(["#E2C083", "#E0B17E", "#DDBB82", "#D2BE84", "#E5BF72"]),
+    "fill-color": byVariant(["#E2C083", "#E1B681", "#DDBB82", "#D2BE84", "#E5BF72"]),
   }),
-  fill(
-    "cover",
-    { ...FLAT, "fill-pattern": farAndNear(coverPattern(""), coverPattern("-near")) },
-    { filter: ["!", is("kind", "urban")] },
-  ),
+  ...patternedCover("prairie"),
   ...strokes("waterway", [
     { color: WATER_INK, width: [3, 8] },
     { color: SHALLOWS, width: [1.8, 5.5] },
@@ -80,7 +72,7 @@ export const FOOTPRINTS: Layer[] = [
     "fill-translate": byZoom([14.5, ["literal", [0.9, 0.9]]], [17, ["literal", [2.5, 3.5]]]),
     "fill-translate-anchor": "viewport",
   }),
-  fill("building", { "fill-color": MATERIAL, "fill-outline-color": "#9A7442" }),
+  fill("building", { "fill-color": MATERIAL, "fill-outline-color": FADED_INK }),
   fill("building", { ...FLAT, "fill-pattern": "hatch" }, CLOSE),
   ...strokes("building", [{ color: INK, width: [0.5, 1.2], join: "miter", cap: "butt" }], CLOSE),
 ];

@@ -12,7 +12,7 @@ const POSTER: Lettering = { font: "Rye_400Regular", size: 12, color: TYPE, track
 export const MAP: MapDesign = {
   overview: {
     sea: { color: OPEN_WATER, pattern: "folded-paper" },
-    land: { color: PAPER, pattern: "folded-paper" },
+    land: { color: PAPER, pattern: "sierras" },
     coast: [
       { color: "#93A594", width: 25 },
       { color: "#B0C6B4", width: 23.5 },
@@ -37,14 +37,15 @@ export const MAP: MapDesign = {
   roads: ROADS,
   standing: [],
   scenery: SCENERY,
-  night: { color: "#0D1024", opacity: 0.66 },
+  // A warm dark keeps the paper brown, as by a lantern. A blue one turns it grey.
+  night: { color: "#160802", opacity: 0.6 },
   route: ROUTE,
   labels: {
     street: { ...SLAB, tracking: 0.03 },
-    town: { ...POSTER, size: 16, plate: "plate" },
-    district: { ...POSTER, plate: "plate" },
-    park: { ...POSTER, size: 11.5, color: "#33381A", halo: "#EDE6BA" },
-    water: { ...POSTER, size: 14.5, color: "#263833", halo: "#D5DDC2", tracking: 0.08 },
+    town: { ...POSTER, size: 15, color: CREAM, halo: CREAM, haloWidth: 0.2, plate: "town-sign" },
+    district: { ...SLAB, size: 10.5, color: INK, uppercase: true, tracking: 0.18 },
+    park: { ...SLAB, size: 11.5, color: "#2F3A16", halo: "#EDE6BA", tracking: 0.06 },
+    water: { ...POSTER, size: 14.5, color: "#14261F", halo: "#D5DDC2", tracking: 0.08 },
     houseNumber: { ...SLAB, size: 9.5, color: SEPIA },
     pin: { ...SLAB, size: 10.5 },
     plate: { font: SLAB.font, size: 15, color: TYPE },

@@ -1,12 +1,11 @@
 import type { Category } from "@elseway/shared";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
 import type { Point } from "../../arrowShapes";
-import { circlePath, filled, group, stroked } from "../../svg";
+import { circlePath, filled, group, spokesPath, starPath, stroked, ticketPath } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { icon } from "../icons";
 import { INKS } from "../inks";
-import { spokesPath, starPath, ticketPath } from "../outlines";
-import { BRASS, CREAM, GILT, INK, OXBLOOD, RED, SEPIA, SOOT, TAN } from "../palette";
+import { BRASS, CREAM, GILT, INK, OXBLOOD, RED, SEPIA, SOOT, STAIN, TAN, WOOD } from "../palette";
 
 const CENTRE: Point = [0, 0];
 const OUTLINED = { stroke: INK, "stroke-width": 1.4, "stroke-linejoin": "round" };
@@ -78,10 +77,21 @@ function plate(): Sprite {
   };
 }
 
-export const MARKERS: Record<RequiredSprite, Sprite> = {
+/** A town's name is on timber, so that it is never taken for a route's paper ticket. */
+function townSign(): Sprite {
+  const markup = [
+    filled("M1 1H51l-2 8 2 2-1.5 7L51 25H1l2-7-2-2 1.5-8Z", WOOD, { ...OUTLINED, stroke: SOOT }),
+    stroked("M5 3.5H47M5 22.5H47", STAIN, 1),
+    filled(circlePath(7, 13, 1.6) + circlePath(45, 13, 1.6), BRASS),
+  ];
+  return { width: 52, height: 26, markup: markup.join(""), stretch: { x: 13, y: 4 } };
+}
+
+export const MARKERS: Record<RequiredSprite | "town-sign", Sprite> = {
   puck: puck(),
   destination: destination(),
   plate: plate(),
+  "town-sign": townSign(),
   "route-mark": { width: 14, height: 14, markup: filled("M1 1l12 6-12 6 3.5-6Z", CREAM) },
   "pin-food": pin("food"),
   "pin-coffee": pin("coffee"),

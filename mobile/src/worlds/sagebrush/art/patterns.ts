@@ -1,51 +1,28 @@
-import { doubled, tile } from "../../../../art/patterns";
+import { doubled, scattered, stains, tile } from "../../../../art/patterns";
 import type { Sprite } from "../../../../art/types";
-import { boxPath, circlePath, element, filled, noise, repeat, stroked } from "../../svg";
+import { boxPath, circlePath, element, filled, group, noise, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { CREAM, INK, SEPIA, STAIN } from "../palette";
 import { PRAIRIE } from "./tints";
 
 const SHEET = 256;
+const STAIN_STEPS = 50;
 
-/** One mark in each square of a grid, shifted at random but never over the tile's edge. */
-function scattered(
-  size: number,
-  across: number,
-  margin: number,
-  mark: (x: number, y: number) => string,
-): string {
-  const square = size / across;
-  const place = (cell: number, luck: number): number =>
-    Math.round(2 * (cell * square + margin + luck * (square - 2 * margin))) / 2;
-  return repeat(across ** 2, (index) =>
-    mark(
-      place(index % across, noise(index, across)),
-      place(Math.floor(index / across), noise(index, -across)),
-    ),
-  );
-}
-
-/** Tea stains in a few flat steps, which the eye reads as smooth and a PNG packs small. */
-function stains(seed: number): SvgMarkup {
-  const steps = Array.from({ length: 32 }, (_, step) => Math.max(0, step - 10) * 0.016);
-  const clouds = element(
+/** Stains in one colour and a few flat steps still look smooth, and pack far smaller. */
+function teaStains(seed: number): SvgMarkup {
+  const tableValues = repeat(STAIN_STEPS, (step) => `${(step + 1) / STAIN_STEPS} `).trim();
+  const inSteps = element(
     "filter",
-    { id: "stains", x: 0, y: 0, width: 1, height: 1, "color-interpolation-filters": "sRGB" },
-    element("feTurbulence", {
-      type: "fractalNoise",
-      baseFrequency: 3 / SHEET,
-      numOctaves: 4,
-      stitchTiles: "stitch",
-      seed,
-    }),
+    { id: "steps", "color-interpolation-filters": "sRGB" },
     element(
       "feComponentTransfer",
-      {},
-      element("feFuncA", { type: "discrete", tableValues: steps.join(" ") }),
+      { result: "depth" },
+      element("feFuncA", { type: "discrete", tableValues }),
     ),
-    element("feComposite", { in: "SourceGraphic", operator: "in" }),
+    element("feFlood", { "flood-color": STAIN }),
+    element("feComposite", { in2: "depth", operator: "in" }),
   );
-  return clouds + filled(boxPath(0, 0, SHEET, SHEET), STAIN, { filter: "url(#stains)" });
+  return inSteps + group({ filter: "url(#steps)" }, stains(SHEET, STAIN, seed));
 }
 
 function fibres(across: number, size: number): SvgMarkup {
@@ -64,6 +41,17 @@ function creases(): SvgMarkup {
   ].join("");
 }
 
+/** Ranges of hachured peaks, for the Earth seen from afar. */
+function sierras(): SvgMarkup {
+  const ranges = scattered(SHEET, 3, 26, (x, y) =>
+    repeat(3, (peak) => {
+      const [left, foot] = [x - 24 + peak * 13, y + (peak % 2) * 9 + noise(x * 2, peak) * 4];
+      return `M${left} ${foot}l5-5 1 .5 4-6.5 5 7 1-.5 5 4.5m-11-11v4l-1.5 2.5m3-3.5.5 6m1.5-3.5.5 4.5m2-3 .5 3`;
+    }),
+  );
+  return stroked(ranges, SEPIA, 0.8, { "stroke-opacity": 0.75 });
+}
+
 const tufts = scattered(
   64,
   3,
@@ -72,7 +60,7 @@ const tufts = scattered(
 );
 const grains = scattered(32, 8, 0.5, (x, y) => circlePath(x, y, 0.3 + noise(x * 2, y * 2) * 0.35));
 const furrows = repeat(4, (row) => `M${(row % 2) * -4} ${row * 4 + 2}H20`);
-const hatch = repeat(4, (line) => `M${line * 8 - 9} -2l10 20`);
+const hatch = repeat(5, (line) => `M${((line - 1) * 16) / 3 - 1} -3l7 21`);
 
 const GROUNDS = {
   prairie: tile(64, PRAIRIE, stroked(tufts, "#6B5E2E", 0.55)),
@@ -85,7 +73,8 @@ export const PATTERNS: Record<string, Sprite> = {
   "prairie-near": doubled(GROUNDS.prairie),
   "sand-near": doubled(GROUNDS.sand),
   "furrows-near": doubled(GROUNDS.furrows),
-  "folded-paper": tile(SHEET, "none", stains(7), fibres(104, 0.5), creases()),
-  paper: tile(SHEET, "none", stains(3), fibres(60, 1)),
-  hatch: tile(16, "none", stroked(hatch, INK, 0.7, { "stroke-opacity": 0.5 })),
+  "folded-paper": tile(SHEET, "none", teaStains(7), fibres(104, 0.5), creases()),
+  sierras: tile(SHEET, "none", fibres(56, 0.5), sierras(), creases()),
+  paper: tile(SHEET, "none", teaStains(3), fibres(120, 0.5)),
+  hatch: tile(16, "none", stroked(hatch, INK, 0.5, { "stroke-opacity": 0.55 })),
 };

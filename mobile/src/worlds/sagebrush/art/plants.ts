@@ -1,5 +1,6 @@
 import { type Point, polar } from "../../arrowShapes";
 import { filled, noise, repeat, stroked } from "../../svg";
+import type { SvgMarkup } from "../../types";
 import { SAGUARO } from "../outlines";
 import { INK, SAGE, WOOD } from "../palette";
 import { type Engraving, finePen, groundShadow, hatching, tint } from "./engraving";
@@ -39,7 +40,13 @@ function pine(height: number, tiers: number, color: string): Engraving {
 }
 
 /** An oval of leafy lobes, and the part of it that is turned from the light. */
-function foliage([x, y]: Point, across: number, up: number, lobes: number, color: string): string {
+function foliage(
+  [x, y]: Point,
+  across: number,
+  up: number,
+  lobes: number,
+  color: string,
+): SvgMarkup {
   const rim = Array.from({ length: lobes }, (_, lobe) => {
     const [dx, dy] = polar([0, 0], 0.92 + noise(lobe, lobes) * 0.16, 60 + (lobe * 360) / lobes);
     return `${x + dx * across} ${y + dy * up}`;

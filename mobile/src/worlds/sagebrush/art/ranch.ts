@@ -1,7 +1,7 @@
 import { type Point, polar } from "../../arrowShapes";
-import { boxPath, circlePath, filled, polygonPath, repeat } from "../../svg";
+import { boxPath, circlePath, filled, polygonPath, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
-import { BUFF, CREAM, RUST, TAN, WOOD } from "../palette";
+import { BUFF, CREAM, INK, RUST, TAN, WOOD } from "../palette";
 import {
   type Engraving,
   finePen,
@@ -124,6 +124,21 @@ export const RANCH = {
       filled("M-15-12h28l-1 6h-26ZM12-7l9 4", DUSTY_BLUE),
       wheel(-9, -5, 5.5, BUFF),
       wheel(7, -4, 4.5, BUFF),
+    ],
+  },
+  horse: {
+    width: 44,
+    height: 32,
+    parts: [
+      groundShadow(-6, 20),
+      stroked("M-3-11l2 5-.5 5M8-11l-1 5-1.5 5", INK, 2),
+      tint("M10-19q7 0 7 13-4-2-5-10ZM-13-28q8 0 11 9h-4Z"),
+      filled(
+        "M-19.5-19.5-14-27l.5-3 2 3q5 2 7.5 8 5 1 9-.3 7-1 7 4.3l-.5 4 1.5 4-.5 7H10l.3-6-3.3-4.5q-5 2-10 .5l-.8 10h-2.6v-10q-2.6-2-2.6-6.5l-3-4.5-5 3.5Z",
+        RUST,
+      ),
+      filled("M-2.5-20q3.5 2 7-.5V-14h-7Z", CREAM, { "stroke-width": 0.8 }),
+      finePen("M-16.5-20q7 5 14 0M1-18v7M-14.2-24h.2"),
     ],
   },
   tent: {

@@ -1,3 +1,4 @@
+import { enlarged } from "../../../../art/figures";
 import type { SceneryDesign, SceneryPictures } from "../../../../art/style/design";
 import type { Sprite } from "../../../../art/types";
 import { SCHOONER, STEAMER } from "./boats";
@@ -16,7 +17,7 @@ const PICTURES: Record<keyof SceneryPictures, Picture[]> = {
     "pine", "pinyon", "spruce", "", "cottonwood", "pine", "pinyon", "", "spruce", "pinyon",
     "pine", "", "cottonwood", "pine", "pinyon", "", "aspen", "pine", "pinyon", "cottonwood",
   ],
-  house: ["cabin", "saguaro", "homestead", "sagebrush", "wagon", "adobe", "tent"],
+  house: ["cabin", "saguaro", "homestead", "sagebrush", "wagon", "adobe", "tent", "horse"],
   shop: ["saloon", "store", "barber", "marshal"],
   hall: ["schoolhouse", "bank", "barn", "saloon"],
   tower: ["water-tower", "windmill", "hotel"],
@@ -26,15 +27,6 @@ const PICTURES: Record<keyof SceneryPictures, Picture[]> = {
 /** Leaves plots bare, so that the streets and the surveyed footprints show between the pictures. */
 function onePlotIn(plots: number, names: Picture[]): Picture[] {
   return names.flatMap((name) => [name, ...Array<Picture>(plots - 1).fill("")]);
-}
-
-function enlarged(pictures: SceneryPictures): SceneryPictures {
-  return Object.fromEntries(
-    Object.entries(pictures).map(([kind, names]) => [
-      kind,
-      names.map((name) => name && `${name}-near`),
-    ]),
-  );
 }
 
 export const SCENERY: SceneryDesign = {

@@ -1,6 +1,5 @@
-import { boxPath, circlePath, filled, repeat, stroked } from "../../svg";
+import { boxPath, circlePath, filled, repeat, starPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
-import { starPath } from "../outlines";
 import { BRASS, BUFF, CREAM, INK, RUST, WOOD } from "../palette";
 import { type Engraving, finePen, groundShadow, pen, ruled, tint } from "./engraving";
 import { DUSTY_BLUE, PINE_BOARD, SHINGLE } from "./tints";

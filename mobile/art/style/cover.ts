@@ -1,0 +1,18 @@
+import { byField, CLOSE_ZOOM, is } from "./expressions";
+import { fill, type Layer, type Scope } from "./layers";
+
+/**
+ * Land cover in the patterns "sand", "furrows" and `green`, and their "-near" twins. Each size has
+ * its own layer, because a pattern can't safely be chosen by both zoom and feature.
+ */
+export function patternedCover(green: string): Layer[] {
+  const layer = (suffix: string, zooms: Scope): Layer => {
+    const others = { sand: `sand${suffix}`, farm: `furrows${suffix}` };
+    return fill(
+      "cover",
+      { "fill-pattern": byField("kind", others, green + suffix), "fill-antialias": false },
+      { ...zooms, filter: ["!", is("kind", "urban")] },
+    );
+  };
+  return [layer("", { maxzoom: CLOSE_ZOOM }), layer("-near", { minzoom: CLOSE_ZOOM })];
+}
