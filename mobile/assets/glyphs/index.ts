@@ -13,6 +13,16 @@ export const GLYPH_FILES: GlyphFiles = {
     "8192-8447": require("./Alegreya_700Bold_Italic/8192-8447.pbf"),
     "8448-8703": require("./NotoSans_600SemiBold/8448-8703.pbf"),
   },
+  "Baloo2_700Bold": {
+    "0-255": require("./Baloo2_700Bold/0-255.pbf"),
+    "256-511": require("./Baloo2_700Bold/256-511.pbf"),
+    "512-767": require("./NotoSans_600SemiBold/512-767.pbf"),
+    "768-1023": require("./NotoSans_600SemiBold/768-1023.pbf"),
+    "1024-1279": require("./NotoSans_600SemiBold/1024-1279.pbf"),
+    "7680-7935": require("./NotoSans_600SemiBold/7680-7935.pbf"),
+    "8192-8447": require("./Baloo2_700Bold/8192-8447.pbf"),
+    "8448-8703": require("./NotoSans_600SemiBold/8448-8703.pbf"),
+  },
   "ChakraPetch_600SemiBold": {
     "0-255": require("./ChakraPetch_600SemiBold/0-255.pbf"),
     "256-511": require("./ChakraPetch_600SemiBold/256-511.pbf"),

@@ -12,4 +12,6 @@ export const APP_ICON_PICTURES: Record<string, BundledFile> = {
   "elderchart-serpent": require("./elderchart-serpent-small.jpg"),
   "sagebrush-compass": require("./sagebrush-compass-small.jpg"),
   "sagebrush-mesa": require("./sagebrush-mesa-small.jpg"),
+  "sprout-trail-cottage": require("./sprout-trail-cottage-small.jpg"),
+  "sprout-trail-seedling": require("./sprout-trail-seedling-small.jpg"),
 };

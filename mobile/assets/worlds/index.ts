@@ -59,4 +59,18 @@ export const WORLD_ASSETS: Record<string, WorldAssets> = {
       "reward": require("./sagebrush/reward.wav"),
     },
   },
+  "sprout-trail": {
+    "style": require("./sprout-trail/style.json"),
+    "spriteSheet": require("./sprout-trail/sprites.png"),
+    "spriteIndex": require("./sprout-trail/sprites.json"),
+    "preview": require("./sprout-trail/preview.jpg"),
+    "sounds": {
+      "sample": require("./sprout-trail/sample.wav"),
+      "start": require("./sprout-trail/start.wav"),
+      "turn": require("./sprout-trail/turn.wav"),
+      "reroute": require("./sprout-trail/reroute.wav"),
+      "arrival": require("./sprout-trail/arrival.wav"),
+      "reward": require("./sprout-trail/reward.wav"),
+    },
+  },
 };

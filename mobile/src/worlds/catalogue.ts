@@ -2,6 +2,7 @@ import { afterglow } from "./afterglow";
 import { cobblestack } from "./cobblestack";
 import { elderchart } from "./elderchart";
 import { sagebrush } from "./sagebrush";
+import { sproutTrail } from "./sprout-trail";
 import type { World } from "./types";
 
 /** In the World Picker's order. The first is the one that a new user sees. */
@@ -10,6 +11,7 @@ export const WORLDS: readonly World[] = [
   afterglow,
   sagebrush,
   cobblestack,
+  sproutTrail,
   elderchart,
 ];
 
