@@ -1,3 +1,4 @@
+import { patternedCover } from "../../../../art/style/cover";
 import type { Lettering, MapDesign } from "../../../../art/style/design";
 import {
   byField,
@@ -23,10 +24,6 @@ const SIGN: Lettering = {
   tracking: 0.08,
 };
 
-function coverPattern(suffix: string): Expression {
-  return byField("kind", { sand: `sand${suffix}`, farm: `furrows${suffix}` }, `mesh${suffix}`);
-}
-
 const FADING_OUTWARD: Expression = ["interpolate", ["linear"], ["get", "band"], 1, 0.6, 8, 0.1];
 
 const TERRAIN: Layer[] = [
@@ -40,14 +37,7 @@ const TERRAIN: Layer[] = [
     },
     { filter: is("kind", "urban"), maxzoom: 14 },
   ),
-  fill(
-    "cover",
-    {
-      "fill-pattern": farAndNear(coverPattern(""), coverPattern("-near")),
-      "fill-antialias": false,
-    },
-    { filter: ["!", is("kind", "urban")] },
-  ),
+  ...patternedCover("mesh"),
   ...strokes("waterway", [{ color: "#1596C2", width: [1.2, 4] }]),
   fill("water", { "fill-pattern": farAndNear("water", "water-near"), "fill-antialias": false }),
   ...strokes("depth", [
