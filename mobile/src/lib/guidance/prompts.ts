@@ -14,6 +14,8 @@ const LATE_METERS = 40;
 const MOST_EARLY_METERS = 24;
 /** A shorter distance can't be rounded to 50 m and stay true. */
 const LEAST_SPOKEN_METERS = 35;
+/** A new route starts from a single fix, so its first turn may be this much nearer than it seems. */
+const ORIGIN_ERROR_METERS = 10;
 const CHAIN_SECONDS = 6;
 /** A turn this soon after a chained one may come before the next fix does. */
 const NO_FIX_SECONDS = 2;
@@ -89,7 +91,8 @@ function turnPrompt(
   const isAtStart = alongMeters < course.rules.cardHoldMeters && !isSpent(voice, FIRST_TURN);
   const stepIndex = isAtStart ? FIRST_TURN.stepIndex : stepAhead(course, alongMeters);
   const meters = course.turnMeters[stepIndex] - alongMeters;
-  const stage = dueStage(course, meters, travel);
+  const isJustRerouted = isAtStart && voice.spent.length === 0;
+  const stage = dueStage(course, meters - (isJustRerouted ? ORIGIN_ERROR_METERS : 0), travel);
   if (stage === null || isSpent(voice, { stepIndex, stage })) return null;
 
   const isEarly = stage < course.rules.earlyPromptMeters.length;

@@ -98,6 +98,13 @@ test("a turn at the very start of the route is still spoken", async () => {
   assert.deepEqual(phone.spoken, ["Set off onto Street 0, then turn right onto Street 1"]);
 });
 
+test("a new route's first turn is spoken at once if the user may already be at it", async () => {
+  const phone = await startTrip(ROUTE, { mode: "walk" });
+  phone.answerWith("50,4 50,20 1500,20");
+  await phone.go("50,0 50,4", { mps: 1.4 });
+  assert.deepEqual(phone.spoken.slice(1), ["Rerouting", "Turn right onto Street 1"]);
+});
+
 test("a batch of fixes, repeated and out of order, speaks only what is due at its end", async () => {
   const phone = await startTrip(ROUTE);
   const batch = Array.from({ length: 96 }, (_, index) => phone.nextFix([0, (index + 1) * 14]));
