@@ -2,12 +2,17 @@ import { byField, CLOSE_ZOOM, is } from "./expressions";
 import { fill, type Layer, type Scope } from "./layers";
 
 /**
- * Land cover in the patterns "sand", "furrows" and `green`, and their "-near" twins. Each size has
- * its own layer, because a pattern can't safely be chosen by both zoom and feature.
+ * Land cover in the patterns "sand", "furrows" and `green`, and their "-near" twins. Woods take
+ * `wood` if it is given. Each size has its own layer, because a pattern can't safely be chosen by
+ * both zoom and feature.
  */
-export function patternedCover(green: string): Layer[] {
+export function patternedCover(green: string, wood?: string): Layer[] {
   const layer = (suffix: string, zooms: Scope): Layer => {
-    const others = { sand: `sand${suffix}`, farm: `furrows${suffix}` };
+    const others = {
+      sand: `sand${suffix}`,
+      farm: `furrows${suffix}`,
+      ...(wood && { wood: wood + suffix }),
+    };
     return fill(
       "cover",
       { "fill-pattern": byField("kind", others, green + suffix), "fill-antialias": false },

@@ -89,7 +89,7 @@ function openPage(width: number, height: number): SvgMarkup {
   const clasps = [1, width - 1].map((x) => lozengePath([x, height / 2], 3.8, 5.5)).join("");
   return [
     bound(ticketPath(width, height, 6, 1), [IVORY, "#EBDAB0"], 2),
-    hairline(ticketPath(width, height, 6, 4), CRIMSON),
+    hairline(ticketPath(width, height, 6, 3), CRIMSON),
     filled(clasps, CRIMSON, { stroke: GOLD }),
   ].join("");
 }

@@ -96,7 +96,7 @@ const MINIATURES: Partial<Record<IconName, Miniature>> = {
   worlds: {
     lines: "M18.2 2.8A9.8 9.8 0 0 1 4.3 16.7M11.5 19.7V22M7.5 22.2h8",
     ivory: circlePath(11.2, 9.8, 7.1),
-    engraved: "M6.2 14.8l10-10M6.2 4.8l10 10M6.2 14.8Q5.5 4 16.2 4.8 17 15.5 6.2 14.8",
+    ruby: "M6 5.8 9.5 3.8l1.5 2.4-2.2 2.2 2.2 2.2-1.4 4.4-2-2.4.2-2.6-2.6-1.6ZM13.2 5l3 1 1.2 3.6-2 4.2-1.2-3.4-2-1.6Z",
   },
   locate: { gold: "M20 4 13.2 21l-2.6-7.6Z", ivory: "M20 4 3 10.8l7.6 2.6Z" },
   overview: {

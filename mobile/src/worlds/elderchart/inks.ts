@@ -11,7 +11,8 @@ export const INKS: Record<Surface, Ink> = {
   panel: binding(LAPIS),
   turn: binding(LAPIS),
   tab: binding(LAPIS),
-  row: binding("#152850"),
+  // Silver, so that a switch that is off differs from a gold one that is on.
+  row: { ...binding("#152850"), textDim: "#B4C0DC" },
   chosen: { fill: VELLUM, text: INK, textDim: "#5B4030", accent: WINE },
   chip: binding(LAPIS),
   button: binding(MIDNIGHT),

@@ -1,11 +1,5 @@
-import {
-  byField,
-  byVariant,
-  byZoom,
-  type Expression,
-  farAndNear,
-  is,
-} from "../../../../art/style/expressions";
+import { patternedCover } from "../../../../art/style/cover";
+import { byVariant, byZoom, farAndNear, is } from "../../../../art/style/expressions";
 import { fill, type Layer, strokes } from "../../../../art/style/layers";
 import { GOLD, INK } from "../palette";
 import { DEEP, FOAM, SHOALS, UMBER } from "./pigments";
@@ -23,11 +17,6 @@ const WASHES = [
   ["#F8EDD0", "#D9BE85"],
 ];
 
-function coverPattern(suffix: string): Expression {
-  const table = { sand: `sand${suffix}`, farm: `barley${suffix}`, wood: `greenwood${suffix}` };
-  return byField("kind", table, `meadow${suffix}`);
-}
-
 const LAND: Layer[] = [
   fill("region", { ...FLAT, "fill-color": "#F6EBCD" }),
   fill(
@@ -40,19 +29,15 @@ const LAND: Layer[] = [
     {
       color: byVariant(WASHES.map(([, pooled]) => pooled)),
       width: [9, 34],
-      blur: [4.5, 19],
-      offset: [4.5, 17],
+      blur: [4.5, 14],
+      offset: [4.5, 20],
       opacity: 0.75,
       cap: "butt",
       join: "miter",
       minzoom: 14,
     },
   ]),
-  fill(
-    "cover",
-    { ...FLAT, "fill-pattern": farAndNear(coverPattern(""), coverPattern("-near")) },
-    { filter: ["!", is("kind", "urban")] },
-  ),
+  ...patternedCover("meadow", "greenwood"),
   ...strokes("cover", [
     { color: "#6E9860", width: [2.4, 5], blur: [1.6, 3], opacity: 0.5, filter: GREEN, minzoom: 13 },
   ]),

@@ -1,5 +1,5 @@
 import type { Lettering, MapDesign } from "../../../../art/style/design";
-import { CRIMSON, GOLD, INK, NAVY, PALE_GOLD, VELLUM, WINE } from "../palette";
+import { CRIMSON, GOLD, INK, NAVY, PALE_GOLD, WINE } from "../palette";
 import { FOOTPRINTS, TERRAIN } from "./ground";
 import { DEEP, MARGIN, SHOALS, UMBER } from "./pigments";
 import { ROADS, ROUTE } from "./roads";
@@ -17,7 +17,7 @@ const CAPITALS: Lettering = { font: "Cinzel_800ExtraBold", size: 12, color: WINE
 export const MAP: MapDesign = {
   overview: {
     sea: { color: DEEP, pattern: "waves" },
-    land: { color: VELLUM, pattern: "realms" },
+    land: { color: "#E9E2B8", pattern: "realms" },
     coast: [
       { color: SHOALS, width: 30, blur: 14, opacity: 0.8 },
       { color: GOLD, width: 6 },
@@ -40,16 +40,16 @@ export const MAP: MapDesign = {
   roads: ROADS,
   standing: [],
   scenery: SCENERY,
-  night: { color: "#070F2E", opacity: 0.66 },
+  night: { color: "#01123C", opacity: 0.61 },
   route: ROUTE,
   labels: {
     street: ITALIC,
-    town: { ...CAPITALS, size: 14, plate: "plate" },
+    town: { ...CAPITALS, size: 14, color: PALE_GOLD, plate: "town-ribbon" },
     district: { ...CAPITALS, size: 11.5, halo: MARGIN, tracking: 0.1 },
     park: { ...ITALIC, size: 12, color: "#1C4631", halo: "#EEF0CE" },
     water: { ...CAPITALS, size: 13.5, color: PALE_GOLD, halo: NAVY, tracking: 0.1 },
-    houseNumber: { ...ITALIC, size: 9.5, color: UMBER },
-    pin: { ...ITALIC, size: 11, color: WINE },
+    houseNumber: { ...ITALIC, size: 10.5, color: UMBER },
+    pin: { ...ITALIC, size: 11, color: "#4F0E1B" },
     plate: { ...CAPITALS, size: 14, tracking: 0.02 },
   },
 };

@@ -64,22 +64,23 @@ function destination(): Sprite {
   return painted({ width: 48, height: 70, parts }, 1);
 }
 
-/** A vellum ribbon with crimson tails. */
-function ribbon(): Sprite {
+/** A ribbon with crimson tails. */
+function ribbon(face: string): Sprite {
   const markup = group(
     { stroke: INK, "stroke-linejoin": "round" },
     filled("M14 6H1l4.5 10.5L1 27h13ZM50 6h13l-4.5 10.5L63 27H50Z", CRIMSON),
     filled("M9 24l5 3v-3ZM55 24l-5 3v-3Z", WINE),
-    filled(boxPath(9, 2, 46, 22), MARGIN),
+    filled(boxPath(9, 2, 46, 22), face),
     stroked("M11 4.3h42M11 21.7h42", GOLD, 0.9),
   );
   return { width: 64, height: 28, markup, stretch: { x: 17, y: 8 } };
 }
 
-export const MARKERS: Record<RequiredSprite, Sprite> = {
+export const MARKERS: Record<RequiredSprite | "town-ribbon", Sprite> = {
   puck: puck(),
   destination: destination(),
-  plate: ribbon(),
+  plate: ribbon(MARGIN),
+  "town-ribbon": ribbon(NAVY),
   "route-mark": {
     width: 18,
     height: 16,

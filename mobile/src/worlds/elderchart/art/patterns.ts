@@ -40,13 +40,13 @@ function meadow(ground: string): Sprite {
 function cobbles(): Sprite {
   const stones = repeat(15, (stone) => {
     const [column, course] = [stone % 5, Math.floor(stone / 5)];
-    const color = ["#C4A574", "#B79767", "#CFB386"][Math.floor(noise(column % 4, course) * 3)];
+    const color = ["#C2A270", "#B39262", "#CDB182"][Math.floor(noise(column % 4, course) * 3)];
     return filled(
       boxPath(column * 8 - (course % 2) * 4 + 0.5, course * 5.2 + 0.7, 7, 4.2, 1.8),
       color,
     );
   });
-  return { width: 32, height: 16, markup: filled(boxPath(0, 0, 32, 16), "#97774E") + stones };
+  return { width: 32, height: 16, markup: filled(boxPath(0, 0, 32, 16), "#8F7048") + stones };
 }
 
 function peak(x: number, y: number): SvgMarkup {
@@ -59,15 +59,15 @@ function peak(x: number, y: number): SvgMarkup {
   );
 }
 
-/** Painted provinces and mountain ranges, for the Earth seen from afar. */
+/** Downs and mountain ranges, for the Earth seen from afar. */
 function realms(): Sprite {
-  const ranges = scattered(
-    128,
-    1,
-    34,
-    (x, y) => peak(x, y - 5) + peak(x - 13, y) + peak(x + 12, y + 2),
-  );
-  return tile(128, "none", stains(128, "#7F9A3A", 5), ranges);
+  const ranges = repeat(5, (range) => {
+    const [x, y] = [26 + range * 50, 32 + ((range * 2) % 5) * 52];
+    return peak(x, y - 5) + peak(x - 13, y) + (range % 2 ? "" : peak(x + 12, y + 2));
+  });
+  const hills = scattered(256, 5, 9, (x, y) => `M${x - 8} ${y}q4-7 9-1m-2 3q5-8 10 0`);
+  const downs = stroked(hills, SIENNA, 0.7, { "stroke-opacity": 0.6 });
+  return tile(256, "none", downs, ranges);
 }
 
 /** Bare vellum, ruled for a survey that was never made. */
@@ -84,7 +84,7 @@ const GROUNDS = {
   meadow: meadow("#B1C688"),
   greenwood: meadow("#93B27A"),
   sand: tile(32, "#F2DA9B", filled(grains, "#BE9550")),
-  barley: tile(16, "#E6D694", stroked(ears, "#BBA052", 0.5)),
+  furrows: tile(16, "#E6D694", stroked(ears, "#BBA052", 0.5)),
 };
 
 export const PATTERNS: Record<string, Sprite> = {

@@ -1,11 +1,14 @@
 import type { MapDesign, RoadDesign } from "../../../../art/style/design";
 import { byZoom, CLOSE_ZOOM, type Expression, is } from "../../../../art/style/expressions";
+import type { Stroke } from "../../../../art/style/layers";
 import { CRIMSON, GOLD, INK, IVORY, OLD_GOLD, PALE_GOLD } from "../palette";
 import { MARGIN, SIENNA, STONE, UMBER, VIOLET } from "./pigments";
 
 const DARK_VIOLET = "#22104A";
-const LANE = "#B79767";
+const LANE = "#B39262";
 const GILDING: Expression = ["case", is("class", "motorway"), "#E39A45", GOLD];
+
+const VERGE: Stroke = { color: SIENNA, width: [0.5, 1], gap: [1.2, 5.5], opacity: 0.8 };
 
 /** Main roads are beaded gold. A side street is one pen stroke, which opens into a cobbled lane. */
 export const ROADS: RoadDesign = {
@@ -27,31 +30,32 @@ export const ROADS: RoadDesign = {
     over: [{ color: GOLD, width: [5.6, 24.5], opacity: 0.3, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
   minor: {
-    under: [{ color: MARGIN, width: [6.4, 25], minzoom: 13 }],
+    under: [{ color: MARGIN, width: [6.4, 28], minzoom: 13 }],
     casing: [
       { color: byZoom([12, SIENNA], [14, UMBER]), width: [2.3, 12], maxzoom: CLOSE_ZOOM },
-      { color: UMBER, width: [4, 19], minzoom: CLOSE_ZOOM },
+      { color: UMBER, width: [3.2, 20], minzoom: CLOSE_ZOOM },
     ],
     surface: [
       { color: LANE, width: [0, 9], minzoom: 15, maxzoom: CLOSE_ZOOM },
-      { pattern: "cobbles", width: [2, 16], minzoom: CLOSE_ZOOM },
+      { pattern: "cobbles", width: [0.6, 16], minzoom: CLOSE_ZOOM },
     ],
-    over: [{ color: LANE, width: [2, 16], opacity: 0.35, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: [{ color: LANE, width: [0.6, 16], opacity: 0.35, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
   service: [
-    { color: SIENNA, width: [0.5, 1], gap: [1.2, 5.5], dash: [2, 2], opacity: 0.8, minzoom: 15.3 },
+    { ...VERGE, dash: [2, 2], filter: is("class", "service"), minzoom: CLOSE_ZOOM },
+    { ...VERGE, filter: is("class", "pedestrian") },
     {
       color: MARGIN,
       width: [1.2, 5.5],
-      opacity: byZoom([14.5, ["case", is("class", "pedestrian"), 1, 0]], [15.5, 0.85]),
+      opacity: byZoom([15, ["case", is("class", "pedestrian"), 1, 0]], [CLOSE_ZOOM, 0.9]),
     },
   ],
   path: [{ color: SIENNA, width: [1, 2.2], dash: [1.6, 1.8], opacity: 0.8 }],
   cycleway: [{ color: "#2B665C", width: [0.9, 2.2], dash: [4, 2], opacity: 0.75 }],
   steps: [{ color: SIENNA, width: [3, 8], dash: [0.2, 0.3] }],
   rail: [
-    { color: "#5A5568", width: [4.5, 12], dash: [0.16, 0.9], minzoom: 14 },
-    { color: "#5A5568", width: [1.2, 3] },
+    { color: "#7A7080", width: [4, 11], dash: [0.14, 1.3], minzoom: 14 },
+    { color: "#7A7080", width: [1, 2.6] },
   ],
   ferry: [{ color: PALE_GOLD, width: [1.2, 2.4], dash: [1, 3], opacity: 0.75 }],
   bridge: [
@@ -63,13 +67,13 @@ export const ROADS: RoadDesign = {
   oneWay: INK,
 };
 
-/** Royal violet, which nothing else on the map is painted in. Its gilt edge carries it at night. */
+/** Royal violet, which no road or wash is painted in. Its gilt edge carries it at night. */
 export const ROUTE: MapDesign["route"] = {
   others: [
     { color: DARK_VIOLET, width: [9.5, 22] },
     { color: "#C3B2EC", width: [6.5, 17] },
   ],
-  travelled: [{ color: VIOLET, width: [1.2, 2], gap: [3, 14], opacity: 0.45, cap: "butt" }],
+  travelled: [{ color: VIOLET, width: [2, 2.2], opacity: 0.5 }],
   lastLeg: [
     { color: IVORY, width: [6, 11] },
     { color: VIOLET, width: [3.6, 7], dash: [0.01, 1.6], cap: "round" },

@@ -9,7 +9,7 @@ import { CARRACK, LEVIATHAN, SERPENT } from "./marvels";
 import { TREES } from "./trees";
 
 const STANDING = { ...TREES, ...HOUSES, ...LANDMARKS };
-const FAR_SCALE = 0.46;
+const FAR_SCALE = 0.47;
 const NEAR_SCALE = 0.96;
 
 type Picture = keyof typeof STANDING | "";
@@ -24,7 +24,7 @@ const PICTURES: Record<keyof SceneryPictures, Picture[]> = {
     "red-cottage", "blue-cottage", "croft", "green-cottage", "townhouse",
     "red-cottage", "merchants", "blue-cottage", "manor", "red-cottage",
   ],
-  shop: ["inn", "stall", "merchants", "townhouse", "pavilion", "blue-cottage"],
+  shop: ["inn", "stall", "merchants", "townhouse", "pavilion", "blue-cottage", "inn", "merchants"],
   hall: ["guildhall", "rotunda", "manor", "inn"],
   tower: ["red-spire", "green-spire", "stargazer", "beacon", "red-spire", "green-spire", "windmill"],
   castle: ["castle", "citadel"],
@@ -33,15 +33,15 @@ const PICTURES: Record<keyof SceneryPictures, Picture[]> = {
 /** From above, towers hide nothing, so there are more. Bare plots let the washes and streets show. */
 // prettier-ignore
 const SKYLINE: Partial<typeof PICTURES> = {
-  house: [...PICTURES.house, "red-spire", "green-spire", "", "", "", "", "", "", "", ""],
-  shop: [...PICTURES.shop, "", "", "", ""],
+  house: [...PICTURES.house, "red-spire", "green-spire", "green-cottage", "townhouse", "stargazer", "", "", "", "", ""],
+  shop: [...PICTURES.shop, "", "", "", "", "", ""],
   hall: [...PICTURES.hall, "castle", "red-spire", "citadel"],
 };
 
 export const SCENERY: SceneryDesign = {
   layout: "scatter",
   far: { ...PICTURES, ...SKYLINE },
-  near: enlarged(PICTURES),
+  near: enlarged({ ...PICTURES, house: [...PICTURES.house, "", "", "", ""] }),
   ornaments: ["serpent", "carrack", "rose", "serpent", "leviathan"],
 };
 
