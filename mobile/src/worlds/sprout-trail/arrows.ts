@@ -5,7 +5,7 @@ import type { ArrowVariant, Ink, SvgMarkup } from "../types";
 import { JAM, NAVY, WHITE } from "./palette";
 import { gloss, moved } from "./shapes";
 
-const CORE: ArrowBuild = { shaftWidth: 11, headLength: 22, headWidth: 38 };
+const CORE: ArrowBuild = { shaftWidth: 12, headLength: 24, headWidth: 41 };
 /** Grown round the core, which blunts every corner. */
 const PLUMPNESS = 4;
 const ROOM_ON_DISC = 41;
@@ -29,7 +29,7 @@ function plump(shape: ArrowShape, color: string): SvgMarkup {
 /** The points that mark how far a shape reaches. */
 function extremities({ strokes, ghosts, emblem = [], weight }: ArrowShape): Point[] {
   const heads = strokes.flatMap(({ shaft, headDegrees }) =>
-    [-90, 0, 90].map((turn) => polar(shaft[shaft.length - 1], 19 * weight, headDegrees + turn)),
+    [-90, 0, 90].map((turn) => polar(shaft[shaft.length - 1], 21 * weight, headDegrees + turn)),
   );
   return [...heads, ...strokes.flatMap(({ shaft }) => shaft), ...ghosts.flat(), ...emblem.flat()];
 }
@@ -52,7 +52,8 @@ function onDisc(shape: ArrowShape): SvgMarkup {
   );
   return [
     filled(circlePath(50, 50, 50), DISC, { stroke: NAVY, "stroke-width": 2.8 }),
-    gloss("M9.5 34A43.5 43.5 0 0 1 25 14.5", 3.2, 0.5),
+    // A shine could be taken for one of the ways not taken.
+    ghosts.length > 0 ? "" : gloss("M9.5 34A43.5 43.5 0 0 1 25 14.5", 3.2, 0.5),
     fittedToDisc(shape, ...ghosts, moved([0, 4], 1, plump(shape, JAM)), plump(shape, WHITE)),
   ].join("");
 }

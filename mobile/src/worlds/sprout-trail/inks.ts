@@ -1,8 +1,8 @@
 import type { Ink, Surface } from "../types";
 import { COBALT, CREAM, JAM, MIST, NAVY, SUN, WHITE } from "./palette";
 
-function pale(fill: string): Ink {
-  return { fill, text: NAVY, textDim: "#53638F", accent: "#CE0F46" };
+function pale(fill: string, accent = "#0D7A48"): Ink {
+  return { fill, text: NAVY, textDim: "#53638F", accent };
 }
 
 function sunny(fill: string, accent: string): Ink {
@@ -14,10 +14,10 @@ function deep(fill: string): Ink {
 }
 
 export const INKS: Record<Surface, Ink> = {
-  ground: { fill: "#E0FAEC", text: NAVY, textDim: "#43537F", accent: "#B50C3D" },
+  ground: { fill: "#E0FAEC", text: NAVY, textDim: "#43537F", accent: "#0B623C" },
   bar: pale(WHITE),
   panel: pale(WHITE),
-  turn: pale(WHITE),
+  turn: pale(WHITE, "#CE0F46"),
   tab: sunny(SUN, NAVY),
   row: pale(WHITE),
   chosen: sunny("#FFE585", JAM),

@@ -40,7 +40,7 @@ export const MAP: MapDesign = {
   roads: ROADS,
   standing: [],
   scenery: SCENERY,
-  night: { color: "#0C1248", opacity: 0.66 },
+  night: { color: "#021052", opacity: 0.6 },
   route: ROUTE,
   labels: {
     street: NAME,

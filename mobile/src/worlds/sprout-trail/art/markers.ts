@@ -10,10 +10,11 @@ import { assembled, dab, pool } from "./toys";
 function puck(): Sprite {
   const dart = "M42 28.5l10.5 24L42 47.5l-10.5 5Z";
   const markup = [
-    filled(circlePath(42, 42, 40), WHITE, {
-      "fill-opacity": 0.28,
+    filled(circlePath(42, 42, 38), WHITE, {
+      "fill-opacity": 0.25,
+      "stroke-opacity": 0.7,
       stroke: WHITE,
-      "stroke-width": 2.2,
+      "stroke-width": 1.8,
     }),
     filled(circlePath(42, 42, 29), WHITE, { stroke: NAVY, "stroke-width": 3.4 }),
     filled(circlePath(42, 42, 22), "#2F7BFF", { stroke: "#1C5FDB", "stroke-width": 2 }),
@@ -59,7 +60,7 @@ function pillSign(): Sprite {
   return { width: 40, height: 26, markup, stretch: { x: 11, y: 6 } };
 }
 
-const ROUTE_MARK = filled("M3 3l8 5.5L3 14Z", WHITE, {
+const ROUTE_MARK = filled("M3.5 4l7 4.5-7 4.5Z", WHITE, {
   ...ROUND,
   stroke: WHITE,
   "stroke-width": 3,

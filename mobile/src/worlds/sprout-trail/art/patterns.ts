@@ -5,7 +5,7 @@ import type { SvgMarkup } from "../../types";
 import { SUN, WHITE } from "../palette";
 import { moved, ROUND, SPROUT } from "../shapes";
 import { daisy } from "./plants";
-import { GRASS, SAND } from "./tints";
+import { BED, GRASS, SAND } from "./tints";
 
 /** Marks in tidy rows, every other row shifted by half a step. */
 function staggered(size: number, step: number, mark: (x: number, y: number) => string): string {
@@ -26,12 +26,20 @@ function chequer(size: number, square: number, opacity: number): SvgMarkup {
     const [column, row] = [index % across, Math.floor(index / across)];
     return (column + row) % 2 ? boxPath(column * square, row * square, square, square) : "";
   });
-  return filled(squares, WHITE, { "fill-opacity": opacity });
+  return filled(squares, "#2FAE6B", { "fill-opacity": opacity });
 }
 
 function seedlings(size: number, step: number, color: string): SvgMarkup {
   const seedling = filled(SPROUT, color, { ...ROUND, stroke: color, "stroke-width": 2 });
   return staggered(size, step, (x, y) => moved([x, y + 2], 0.3, seedling));
+}
+
+function flowerBed(petals: string, heart: string): Sprite {
+  return tile(
+    64,
+    BED,
+    staggered(64, 32, (x, y) => daisy([x, y], 5.5, petals, heart)),
+  );
 }
 
 const TALL_GRASS = staggered(
@@ -41,8 +49,8 @@ const TALL_GRASS = staggered(
 );
 
 const WAVELETS = group(
-  { opacity: 0.8 },
-  stroked("M7 16q4.5 5 9 0 4.5 5 9 0M39 48q4.5 5 9 0 4.5 5 9 0", WHITE, 1.6),
+  { opacity: 0.72 },
+  stroked("M7 16q4.5 5 9 0 4.5 5 9 0M39 48q4.5 5 9 0 4.5 5 9 0", WHITE, 1.9),
   filled(starPath([49, 17], 3.2, 1, 4) + circlePath(15, 49, 1), WHITE, { "fill-opacity": 0.75 }),
 );
 
@@ -51,7 +59,7 @@ const GROUNDS: Record<string, Sprite> = {
   lawn: tile(
     64,
     "none",
-    chequer(64, 8, 0.13),
+    chequer(64, 8, 0.085),
     daisy([12, 20], 2.8),
     daisy([44, 52], 2.4, "#FFF0A0", WHITE),
   ),
@@ -68,7 +76,7 @@ const GROUNDS: Record<string, Sprite> = {
     "#4FC27A",
     filled(TALL_GRASS, "#36A866", { ...ROUND, stroke: "#36A866", "stroke-width": 0.8 }),
   ),
-  crops: tile(
+  furrows: tile(
     32,
     "#DDEB9A",
     filled(boxPath(0, 7, 32, 6) + boxPath(0, 23, 32, 6), "#E6D08C"),
@@ -91,6 +99,9 @@ export const PATTERNS: Record<string, Sprite> = {
   ...Object.fromEntries(
     Object.entries(GROUNDS).map(([name, far]) => [`${name}-near`, doubled(far)]),
   ),
-  seedbed: doubled(tile(32, "#C2F2B2", seedlings(32, 16, "#A3E39A"))),
-  unexplored: tile(64, "#C4EEC6", chequer(64, 32, 0.2), seedlings(64, 64, "#9FDCA8")),
+  "mown-bed": tile(32, BED, filled(boxPath(0, 0, 16, 32), "#A1E699")),
+  "daisy-bed": flowerBed(WHITE, SUN),
+  "buttercup-bed": flowerBed("#FFE273", WHITE),
+  "lavender-bed": flowerBed("#C9BCFA", WHITE),
+  unexplored: tile(64, "#C4EEC6", seedlings(64, 32, "#A3DFAB")),
 };

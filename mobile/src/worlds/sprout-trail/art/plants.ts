@@ -1,5 +1,5 @@
 import { type Point, polar } from "../../arrowShapes";
-import { circlePath, filled, stroked } from "../../svg";
+import { circlePath, filled } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { APRICOT, LEAF, PINE, SUN, WHITE } from "../palette";
 import { gloss, moved, puffPath, SPROUT } from "../shapes";

@@ -11,8 +11,9 @@ import { BERRY, JAM, WHITE } from "../palette";
 import { LEDGE, TRAIL, TRAIL_EDGE } from "./tints";
 
 const HONEY: Expression = ["case", is("class", "motorway"), "#FFC56B", "#FFE08A"];
-const MAJOR_WIDTH: Size = [10, 31];
-const MINOR_WIDTH: Size = [6.2, 22];
+const LANE = "#E9F5BC";
+const MAJOR_WIDTH: Size = [9.6, 31];
+const MINOR_WIDTH: Size = [6.4, 22];
 
 /** Round stepping stones, `apart` times their width from one to the next. */
 function stones(color: string, width: Size, apart: number, minzoom?: number): Stroke {
@@ -22,25 +23,30 @@ function stones(color: string, width: Size, apart: number, minzoom?: number): St
 /** Fat sandy trails on a green ledge. */
 export const ROADS: RoadDesign = {
   major: {
-    under: [{ color: LEDGE, width: [14.5, 41], shift: [0, 1.5], minzoom: 14 }],
-    casing: [{ color: byZoom([11, "#D9A650"], [14, "#B9772A"]), width: [12.6, 36] }],
+    under: [{ color: LEDGE, width: [14.2, 41], shift: [0, 1.5], minzoom: 14 }],
+    casing: [
+      { color: byZoom([11, "#CF9A45"], [14, "#B9772A"], [17, "#A5651F"]), width: [12.6, 36] },
+    ],
     surface: [{ color: HONEY, width: MAJOR_WIDTH }],
     markings: [stones(WHITE, [2.4, 5.5], 3.2, 14)],
     over: [{ color: HONEY, width: MAJOR_WIDTH, opacity: 0.25, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
   minor: {
-    under: [{ color: LEDGE, width: [9.6, 30], shift: [0, 1.2], minzoom: 14 }],
-    casing: [{ color: byZoom([13, "#9BC878"], [14, TRAIL_EDGE]), width: [8.2, 26], minzoom: 13 }],
+    under: [{ color: LEDGE, width: [10.6, 31], shift: [0, 1.2], minzoom: 14 }],
+    casing: [
+      {
+        color: byZoom([13, "#9BC878"], [14, TRAIL_EDGE], [17, "#A1763A"]),
+        width: [9, 27],
+        minzoom: 13,
+      },
+    ],
     surface: [{ color: TRAIL, width: MINOR_WIDTH }],
     markings: [stones("#EDD5A0", [1.6, 4.6], 3.6, 15.3)],
     over: [{ color: TRAIL, width: MINOR_WIDTH, opacity: 0.3, cap: "butt", minzoom: CLOSE_ZOOM }],
   },
   service: [
-    {
-      color: "#E9F5BC",
-      width: [2.2, 8],
-      opacity: byZoom([14.6, ["case", is("class", "pedestrian"), 1, 0]], [15.2, 1]),
-    },
+    { color: LANE, width: [2.2, 8], filter: is("class", "pedestrian"), maxzoom: 15 },
+    { color: LANE, width: [2.2, 8], minzoom: 15 },
   ],
   path: [stones("#FBF3C4", [1.7, 4.6], 1.9)],
   cycleway: [{ color: "#DDF8F0", width: [1.2, 3.2], dash: [2.4, 2.4], cap: "round" }],
@@ -66,7 +72,7 @@ export const ROUTE: MapDesign["route"] = {
     { color: "#9A4A72", width: [9.5, 22] },
     { color: "#FFB9D0", width: [6.2, 17] },
   ],
-  travelled: [{ ...stones(BERRY, [3.5, 9], 2), opacity: 0.45 }],
+  travelled: [{ color: BERRY, width: [6, 18], opacity: 0.16 }],
   lastLeg: [{ color: WHITE, width: [6.5, 12] }, stones(BERRY, [3.8, 7.5], 1.6)],
   chosen: [
     { color: JAM, width: [14, 36], shift: [0, 2], opacity: 0.35 },

@@ -65,14 +65,17 @@ const HOMES: ToyName[] = [
 ];
 const SHOPS: ToyName[] = ["toy-shop", "bakery", "parlour", "gold-bungalow", "teal-chalet"];
 
-/** Guidance has no blossom, which would compete with the route. */
+/**
+ * In guidance some plots are left as gardens, so that cross streets show through a dense
+ * town. There is no blossom, which would compete with the route.
+ */
 const NEAR: Cast = {
   tree: ["oak", "orange", "fir", "bush", "oak", "lime", "oak", "sunflowers", "lime", "oak"],
-  house: HOMES,
-  shop: SHOPS,
+  house: [...HOMES, "orange", "bush", "lime", "sunflowers"],
+  shop: [...SHOPS, "oak", "orange"],
   hall: ["school", "glasshouse", "observatory"],
   tower: ["gold-flats", "violet-flats", "clock-tower", "blue-flats", "mill"],
-  castle: ["stadium", "big-wheel"],
+  castle: ["stadium", "big-wheel", "glasshouse", "gold-flats"],
 };
 
 /** Bare plots let the lawns and streets show between the houses. */
@@ -83,8 +86,8 @@ const FAR: Cast = {
     "oak", "oak", "oak", "orange", "oak", "oak", "fir", "oak", "oak", "lime", "oak", "oak", "fir", "oak",
     "oak", "oak", "oak", "orange", "oak", "oak", "fir", "oak", "oak", "lime", "oak", "oak", "blossom", "oak",
   ],
-  house: [...HOMES, "", "", "", "", ""],
-  shop: [...SHOPS, "", "", ""],
+  house: [...HOMES, "lime", "", "", "", ""],
+  shop: [...SHOPS, "orange", "", "", "", ""],
 };
 
 export const SCENERY: SceneryDesign = {
@@ -100,7 +103,7 @@ function namesIn(cast: Cast): ToyName[] {
 
 /** From afar, trees are drawn larger than houses so that their rows close into a wood. */
 export const SCENERY_SPRITES: Record<string, Sprite> = Object.fromEntries([
-  ...namesIn(FAR).map((name) => [name, toySprite(TOYS[name], name in PLANTS ? 0.6 : 0.46)]),
+  ...namesIn(FAR).map((name) => [name, toySprite(TOYS[name], name in PLANTS ? 0.56 : 0.46)]),
   ...namesIn(NEAR).map((name) => [`${name}-near`, toySprite(TOYS[name], 1)]),
   ...Object.entries(BATH_TOYS).map(([name, toy]) => [name, toySprite(toy, 0.95)]),
 ]);

@@ -6,3 +6,4 @@ export const SEA = "#3AAAF2";
 export const TRAIL = "#FFF6D6";
 export const TRAIL_EDGE = "#BC9250";
 export const LEDGE = "#52B96F";
+export const BED = "#ACEBA1";
