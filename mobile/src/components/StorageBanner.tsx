@@ -4,7 +4,8 @@ import { Banner } from "./Banner";
 
 const TEXT = {
   unreadable: "Some saved data couldn't be read. It has been kept on this phone, untouched.",
-  unwritable: "Your latest change couldn't be saved. Free some space, or restart Elseway.",
+  unwritable: "A change couldn't be saved. Free some space, and Elseway will try again.",
+  unavailable: "Your saved data couldn't be opened, so changes won't be kept. Restart Elseway.",
 };
 
 export function StorageBanner(): ReactNode {

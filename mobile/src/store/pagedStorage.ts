@@ -1,8 +1,9 @@
 import { z } from "zod";
 import type { PersistStorage, StorageValue } from "zustand/middleware";
-import type { KeyValueStorage } from "@/services/types";
+import type { Clock, KeyValueStorage, Unsubscribe } from "@/services/types";
 
-export const PAGE_SIZE = 200;
+const PAGE_SIZE = 200;
+const RETRY_MS = 10_000;
 
 const headSchema = z.object({
   version: z.int(),
@@ -15,10 +16,12 @@ interface Page {
   items: unknown[];
 }
 
-export type StorageProblem = "unreadable" | "unwritable";
+/** A stored value was set aside, a save failed, or storage did not answer at launch. */
+export type StorageProblem = "unreadable" | "unwritable" | "unavailable";
 
 export interface PagedStorageOptions<Data> {
   storage: KeyValueStorage;
+  clock: Clock;
   schema: z.ZodType<Data>;
   version: number;
   newId(): string;
@@ -29,18 +32,23 @@ export interface PagedStorageOptions<Data> {
  * Keeps one store under a head key. The full pages of each list go under keys of their own, so no
  * value grows with use. Pages never change and the head is written last, which makes each save
  * atomic. A value that fails its schema is set aside with its pages, and never overwritten.
+ * A save that fails is tried again until it goes through.
  */
 export function createPagedStorage<Data extends object>({
   storage,
+  clock,
   schema,
   version,
   newId,
   onProblem,
 }: PagedStorageOptions<Data>): PersistStorage<Data> {
   let storedPages = new Map<string, Page[]>();
+  /** Every page that may be on disk. A write that reports failure may still have landed. */
+  const pageKeys = new Set<string>();
+  let stopRetry: Unsubscribe | undefined;
   let writable = false;
   let waiting: Data | null = null;
-  let queue = Promise.resolve();
+  let queue = Promise.resolve(true);
 
   async function load(name: string): Promise<StorageValue<Data> | null> {
     const text = await storage.getItem(name);
@@ -55,6 +63,7 @@ export function createPagedStorage<Data extends object>({
       const state = schema.safeParse(whole).data;
       if (state) {
         storedPages = pagesOf(state, head.pages);
+        for (const key of Object.values(head.pages).flat()) pageKeys.add(key);
         return { state, version };
       }
     }
@@ -98,16 +107,58 @@ export function createPagedStorage<Data extends object>({
       });
     }
 
-    let unused = fresh;
+    await writePages(fresh);
+    storedPages = pagesOf(data, head.pages);
+    await storage.setItem(name, JSON.stringify(head));
+    const inUse = new Set(Object.values(head.pages).flat());
+    await removePages([...pageKeys].filter((key) => !inUse.has(key)));
+  }
+
+  /** Writes all of them or none, so that a full disk is left no fuller. */
+  async function writePages(pages: Page[]): Promise<void> {
     try {
-      for (const { key, items } of fresh) await storage.setItem(key, JSON.stringify(items));
-      await storage.setItem(name, JSON.stringify(head));
-      const inUse = new Set(Object.values(head.pages).flat());
-      unused = [...storedPages.values()].flat().filter(({ key }) => !inUse.has(key));
-      storedPages = pagesOf(data, head.pages);
-    } finally {
-      await Promise.all(unused.map(({ key }) => storage.removeItem(key)));
+      for (const { key, items } of pages) {
+        pageKeys.add(key);
+        await storage.setItem(key, JSON.stringify(items));
+      }
+    } catch (error) {
+      await removePages(pages.map(({ key }) => key));
+      throw error;
     }
+  }
+
+  /** A page that can't be removed now goes after the next save. */
+  async function removePages(keys: string[]): Promise<void> {
+    await Promise.allSettled(
+      keys.map((key) => storage.removeItem(key).then(() => pageKeys.delete(key))),
+    );
+  }
+
+  /** Saves the latest state in its turn, and resolves to whether that worked. */
+  function flush(name: string): Promise<boolean> {
+    queue = queue.then(async () => {
+      const latest = waiting;
+      if (!latest) return true;
+      waiting = null;
+      stopRetry?.();
+      try {
+        await save(name, latest);
+        return true;
+      } catch {
+        retryLater(name, latest);
+        return false;
+      }
+    });
+    return queue;
+  }
+
+  function retryLater(name: string, unsaved: Data): void {
+    const dueMs = clock.nowMs() + RETRY_MS;
+    stopRetry = clock.onTick((nowMs) => {
+      if (nowMs < dueMs) return;
+      waiting ??= unsaved;
+      void flush(name);
+    });
   }
 
   return {
@@ -118,21 +169,14 @@ export function createPagedStorage<Data extends object>({
         return value;
       } catch {
         // The data may be sound and only out of reach, so this run must not write over it.
-        onProblem("unreadable");
+        onProblem("unavailable");
         return null;
       }
     },
-    setItem(name, { state }) {
-      if (!writable) return onProblem("unwritable");
+    async setItem(name, { state }) {
+      if (!writable) return onProblem("unavailable");
       waiting = state;
-      queue = queue
-        .then(() => {
-          const latest = waiting;
-          waiting = null;
-          return latest ? save(name, latest) : undefined;
-        })
-        .catch(() => onProblem("unwritable"));
-      return queue;
+      if (!(await flush(name))) onProblem("unwritable");
     },
     removeItem: (name) => storage.removeItem(name),
   };

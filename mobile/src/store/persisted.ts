@@ -31,7 +31,7 @@ export function createPersistedStore<Data extends object, Actions extends object
   const fields = Object.keys(initial) as (keyof Data)[];
   let read = true;
   function onProblem(problem: StorageProblem): void {
-    if (problem === "unreadable") read = false;
+    if (problem !== "unwritable") read = false;
     context.onProblem(problem);
   }
 

@@ -7,9 +7,11 @@ import { createStores } from "../stores";
 
 async function open(storage = fakeStorage()) {
   await written();
-  const stores = createStores({ storage, clock: fakeClock(), newId: fakeId });
+  const clock = fakeClock();
+  const stores = createStores({ storage, clock, newId: fakeId });
   await stores.loaded;
   return {
+    clock,
     storage,
     stores,
     trips: stores.trips.getState,
@@ -135,6 +137,48 @@ describe("storage", () => {
     }
   });
 
+  it("is whole when a write lands although it reports failure", async () => {
+    const { stores, storage, trips } = await open();
+    const history = manyTrips(650);
+    stores.trips.setState({ trips: history });
+    await written();
+    const { setItem } = storage;
+    storage.setItem = async (key, value) => {
+      await setItem(key, value);
+      if (key === "elseway.trips") throw new Error("Could not write the manifest");
+    };
+    trips().forget(({ id }) => id === history[0].id);
+    assert.deepEqual((await open(storage)).trips().trips, history.slice(1));
+
+    storage.setItem = setItem;
+    trips().forget(() => true);
+    await written();
+    assert.deepEqual([...storage.items.keys()], ["elseway.trips"]);
+  });
+
+  it("saves a failed change by itself once there is room, and never over a newer one", async () => {
+    const { storage, clock, places } = await open();
+    const { setItem } = storage;
+    const saveOnFullDisk = async (label) => {
+      storage.setItem = () => Promise.reject(new Error("Disk full"));
+      places().save(aPlace(), "home", label);
+      await written();
+      clock.tick(10_000);
+      await written();
+      storage.setItem = setItem;
+    };
+    const labelAfterRetry = async () => {
+      clock.tick(10_000);
+      return (await open(storage)).places().saved[0].label;
+    };
+    await saveOnFullDisk("Flat");
+    assert.equal(await labelAfterRetry(), "Flat");
+    await saveOnFullDisk("Boat");
+    places().save(aPlace(), "home", "House");
+    await written();
+    assert.equal(await labelAfterRetry(), "House");
+  });
+
   for (const [name, text] of Object.entries({
     "cut short": '{"version":1,"state":{"trips":[',
     "from a later version": '{"version":99,"state":{},"pages":{}}',
@@ -155,8 +199,10 @@ describe("storage", () => {
   it("writes nothing over a value that it could not fetch", async () => {
     const storage = fakeStorage();
     storage.getItem = () => Promise.reject(new Error("Locked"));
-    (await open(storage)).trips().begin(aTrip());
+    const { trips, problem } = await open(storage);
+    trips().begin(aTrip());
     await written();
+    assert.equal(problem(), "unavailable");
     assert.deepEqual(storage.writes, []);
   });
 });
