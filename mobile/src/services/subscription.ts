@@ -22,31 +22,37 @@ export function createSubscriptionService(services: Services, stores: Stores): S
   const { billing, clock, lifecycle, network } = services;
   const { device, entitlement: cache, guidance } = stores;
   let askedAtMs = -Infinity;
-  /** Counts checks and purchases, so that a slow old answer never replaces a newer one. */
-  let latest = 0;
+  /** Checks and purchases are numbered, so that a slow old answer never replaces a newer one. */
+  let asked = 0;
+  let answered = 0;
 
   function decide(storeContact = device.getState().storeContact): void {
+    const { trip, finishedTripId } = guidance.getState();
     const entitled =
-      guidance.getState().trip !== null ||
-      hasAccess(cache.getState().entitlement, storeContact, clock.nowMs());
-    device.setState({ storeContact, entitled });
+      trip !== null || hasAccess(cache.getState().entitlement, storeContact, clock.nowMs());
+    // The paywall takes the place of a summary that is due, so a purchase leads to the map.
+    device.setState({
+      storeContact,
+      entitled,
+      ...(!entitled && { reviewedTripId: finishedTripId }),
+    });
   }
 
-  function accept(entitlement: Entitlement): boolean {
-    latest++;
+  function accept(entitlement: Entitlement, question = ++asked): boolean {
+    answered = question;
     cache.setState({ entitlement });
     decide("answered");
     return entitlement.active;
   }
 
   function refresh(): Promise<void> {
-    const question = ++latest;
+    const question = ++asked;
     askedAtMs = clock.nowMs();
     return new Promise((resolve) => {
       const settle = (answer?: Entitlement): void => {
         clearTimeout(timer);
-        if (question === latest && answer) accept(answer);
-        else if (question === latest) decide("unreachable");
+        if (question > answered && answer) accept(answer, question);
+        else if (question > answered) decide("unreachable");
         resolve();
       };
       const timer = setTimeout(() => settle(), STORE_TIMEOUT_MS);
@@ -65,7 +71,11 @@ export function createSubscriptionService(services: Services, stores: Stores): S
       lifecycle.onForeground(refresh);
       network.onChange((online) => online && refresh());
       clock.onTick(recheckIfExpired);
-      guidance.subscribe((now, before) => before.trip && !now.trip && refresh());
+      guidance.subscribe((now, before) => {
+        if (!before.trip || now.trip) return;
+        if (device.getState().storeContact !== "pending") decide();
+        void refresh();
+      });
       decide();
       const checked = refresh();
       if (!device.getState().entitled) await checked;

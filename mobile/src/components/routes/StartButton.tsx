@@ -13,12 +13,13 @@ export function StartButton({ plan }: { plan: TripPlan }): ReactNode {
 
   function proceed(): void {
     const { safetyAcknowledged, backgroundAsked } = stores.settings.getState();
-    const access = stores.device.getState().locationAccess;
+    const { entitled, locationAccess: access } = stores.device.getState();
     const couldAsk = access?.permission === "while-in-use" && access.canAskAgain;
     if (!safetyAcknowledged) return setQuestion("safety");
     if (couldAsk && !backgroundAsked) return setQuestion("background");
     setQuestion(null);
-    if (!stores.guidance.getState().trip) guidance.start(plan);
+    // Either may have changed while the system asked its question.
+    if (entitled && !stores.guidance.getState().trip) guidance.start(plan);
   }
 
   function acknowledge(): void {

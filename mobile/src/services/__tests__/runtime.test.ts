@@ -55,14 +55,24 @@ describe("access", () => {
     assert.equal((await launching).entitled(), true);
   });
 
-  it("lapses only once the trip is over", async () => {
+  it("never opens on the paywall after a renewal, when a second check starts at launch", async () => {
+    const services = await later(EXPIRY_MS + DAY_MS);
+    const answers = [];
+    services.billing.getEntitlement = () => new Promise((resolve) => answers.push(resolve));
+    const launching = launch(services);
+    await settled();
+    services.lifecycle.foreground();
+    answers[0]({ ...SUBSCRIBED, expiresAt: "2029-01-04T09:00:00.000Z" });
+    assert.equal((await launching).entitled(), true);
+  });
+
+  it("lapses only once the trip is over, and then at once", async () => {
     const app = await launch();
     app.stores.guidance.setState({ trip: { id: "under way" } });
     app.services.billing.entitlement = LAPSED;
     await app.subscription.refresh();
     assert.equal(app.entitled(), true);
     app.stores.guidance.setState({ trip: null });
-    await settled();
     assert.equal(app.entitled(), false);
   });
 
