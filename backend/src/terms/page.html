@@ -124,7 +124,7 @@
         <p>
           Home, Work, saved places, search and trip history, mileage, unlocked icons and settings.
           We have no copy, so we cannot restore them. You can delete saved places and history in the
-          app, and deleting the app removes everything. Your phone’s own backup may include them.
+          app, and deleting the app removes everything. They are left out of your phone’s backups.
         </p>
         <h3>What our server is asked</h3>
         <p>
@@ -140,8 +140,9 @@
         </p>
         <h3>Your location</h3>
         <p>
-          Elseway reads your location while it is open, and in the background only during a trip.
-          You can withdraw access in your phone’s settings; search and the map still work.
+          Elseway reads your location while it is open, and in the background only during a trip or
+          while your phone is connected to a car’s display. You can withdraw access in your phone’s
+          settings; search and the map still work.
         </p>
         <h3>Crash reports</h3>
         <p>
