@@ -13,13 +13,17 @@ export interface Found {
   matchesClose: number;
 }
 
-/** The order is a rough form of the score in `ranking.ts`, which has the last word. */
+/**
+ * The order is a rough form of the score in `ranking.ts`, which has the last word. The subqueries
+ * hide the arrays' lengths, or PostgreSQL would plan the statement afresh for every search.
+ */
 function statementFor(regionId: number): string {
   return `
     select plan.number::int as "planNumber", id, type, name, address, lat, lng, category, kind, rank,
       provider_id as "providerId", search_names as "searchNames", close::int as "matchesClose",
       array_to_string(tsvector_to_array(terms), ' ') as terms
-    from unnest($1::tsquery[], $2::tsquery[], $3::tsquery[], $4::tsquery[], $5::boolean[])
+    from unnest((select $1::tsquery[]), (select $2::tsquery[]), (select $3::tsquery[]),
+                (select $4::tsquery[]), (select $5::boolean[]))
       with ordinality as plan (lookup, filter, whole, exact, wants_street, number),
     lateral (
       select places.*, count(*) filter (where km < $10) over () as close

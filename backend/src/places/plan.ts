@@ -26,6 +26,8 @@ interface Choice {
   places: number;
 }
 
+/** One or two characters, unless they are the likes of "N1" or "M4". */
+const BARELY_BEGUN = /^(?![a-z]\d).{1,2}$/;
 const MAX_PLACES_WEIGHED = 900;
 /** A guess at the share of matches that each further word leaves. */
 const SHARE_LEFT_BY_WORD = 0.3;
@@ -95,7 +97,7 @@ export function lookupAround(
 ): string {
   const offsets = [-cellWidth(zoom), 0, cellWidth(zoom)];
   const cells = offsets.flatMap((dx) => offsets.map((dy) => cellTerm([x + dx, y + dy], zoom)));
-  const isBarelyBegun = reading.words.every(({ typed }) => typed.length <= 2);
+  const isBarelyBegun = reading.words.every(({ typed }) => BARELY_BEGUN.test(typed));
   const ways = [
     isBarelyBegun ? undefined : wholeName,
     LANDMARK_TERM,

@@ -22,13 +22,24 @@ export interface Reading {
   wantsStreet?: boolean;
 }
 
+export interface Surroundings {
+  what: string;
+  where: string;
+}
+
 const FIT = { exact: 1, synonym: 0.97, variant: 0.9, typo: 0.7 };
 const PENALTY = { respaced: 0.3, numberDropped: 1.2, wordDropped: 1.5 };
 const MAX_WORDS = 16;
 /** A longer text is not worth doubting word by word. */
 const MAX_WORDS_TO_DOUBT = 8;
 const MIN_LENGTH_FOR_TWO_TYPOS = 8;
+/** A kind is indexed as one word, and typed as up to three: "fish and chips". */
+const KIND_LENGTHS = [2, 3];
+/** A British or Canadian postcode, and its district. */
+const POSTCODE = /^([a-z]{1,2}\d[a-z\d]?) ?\d[a-z][a-z\d]$/;
 const HOUSE_NUMBER = /^\d{1,6}([a-z]\d*)?$/;
+const TOWN_LENGTHS = [3, 2, 1];
+const NEAR_SOMEWHERE = /^(.+?) (?:near|close to) (.+)$/;
 const NEARNESS = /^(nearest|closest) | (near me|nearby)$/g;
 
 function queryWords(text: string): string[] {
@@ -36,10 +47,14 @@ function queryWords(text: string): string[] {
   return phrase ? phrase.split(" ", MAX_WORDS) : [];
 }
 
-function withPairsJoined(words: string[], isWord: (joined: string) => boolean): string[][] {
-  return words.slice(1).flatMap((word, i) => {
-    const joined = words[i] + word;
-    return isWord(joined) ? [words.toSpliced(i, 2, joined)] : [];
+function withRunsJoined(
+  words: string[],
+  length: number,
+  isWord: (joined: string) => boolean,
+): string[][] {
+  return words.slice(length - 1).flatMap((_, start) => {
+    const joined = words.slice(start, start + length).join("");
+    return isWord(joined) ? [words.toSpliced(start, length, joined)] : [];
   });
 }
 
@@ -63,6 +78,11 @@ function withoutHouseNumber(words: string[]): string[][] {
   return [...new Set(ends)].map((index) => words.toSpliced(index, 1));
 }
 
+/** Few postcodes are mapped. Taken for a typo, a missing one would lead to another part of town. */
+function districtOfUnmappedPostcode(words: string[], vocabulary: Vocabulary): string | undefined {
+  return vocabulary.hasWord(words.join("")) ? undefined : POSTCODE.exec(words.join(" "))?.[1];
+}
+
 export class Query {
   private readonly words: string[];
   private readonly respellings = new Map<string, string[]>();
@@ -71,11 +91,9 @@ export class Query {
     private readonly text: string,
     private readonly vocabulary: Vocabulary,
   ) {
-    this.words = queryWords(text);
-  }
-
-  get isEmpty(): boolean {
-    return this.words.length === 0;
+    const words = queryWords(text);
+    const district = districtOfUnmappedPostcode(words, vocabulary);
+    this.words = district ? [district] : words;
   }
 
   /** The text as typed. Only a word that the region does not have is taken for a typo. */
@@ -84,8 +102,9 @@ export class Query {
       const singular = FIELDS.kind + joined.replace(/s$/, "");
       return joined.length > 4 && this.vocabulary.placesWithPrefix(singular, 1) > 0;
     };
+    const asKinds = KIND_LENGTHS.flatMap((length) => withRunsJoined(words, length, isKind));
     return [
-      ...[words, ...withPairsJoined(words, isKind)].map((same) => this.read(same, 0)),
+      ...[words, ...asKinds].map((same) => this.read(same, 0)),
       ...withoutHouseNumber(words).map((street) => ({
         ...this.read(street, PENALTY.numberDropped),
         wantsStreet: true,
@@ -97,13 +116,31 @@ export class Query {
   looseReadings(): Reading[] {
     const { words, vocabulary } = this;
     const respaced = [
-      ...withPairsJoined(words, (joined) => /[a-z]/.test(joined) && vocabulary.hasPrefix(joined)),
+      ...withRunsJoined(words, 2, (joined) => /[a-z]/.test(joined) && vocabulary.hasPrefix(joined)),
       ...withWordsSplit(words, vocabulary),
     ];
     return [
       ...(words.length <= MAX_WORDS_TO_DOUBT ? [this.read(words, 0, true)] : []),
       ...respaced.map((other) => this.read(other, PENALTY.respaced)),
     ];
+  }
+
+  /** The text as something wanted close to somewhere: "hotels near waterloo station". */
+  get statedSurroundings(): Surroundings | undefined {
+    const [, what, where] = NEAR_SOMEWHERE.exec(this.words.join(" ")) ?? [];
+    return what ? { what, where } : undefined;
+  }
+
+  /** The same, with the last words taken for a town, longest first: "tesco st albans". */
+  get impliedSurroundings(): Surroundings[] {
+    const { words } = this;
+    return TOWN_LENGTHS.filter((length) => length < words.length).map((length) => ({
+      what: words
+        .slice(0, -length)
+        .join(" ")
+        .replace(/ (in|at)$/, ""),
+      where: words.slice(-length).join(" "),
+    }));
   }
 
   /** Leaves out what the map may not know: words new to it, all after a comma, or any one word. */
@@ -153,7 +190,9 @@ export class Query {
     const isLongEnough = typed.length >= (this.words.length > 1 ? 2 : 3);
     if (isDoubted && isLongEnough && !isStillBeingTyped && !HOUSE_NUMBER.test(typed)) {
       const edits = loosely && isUnknown && typed.length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
-      this.offer(meanings, this.respell(typed, edits), FIT.typo);
+      const mended = this.respell(typed, edits);
+      // Nearly every place has an "of" or an "in", so two stray letters would match it.
+      this.offer(meanings, isLast ? mended.filter((word) => !isFiller(word)) : mended, FIT.typo);
     }
     return { typed, meanings, isUnfinished: isLast || isDoubted };
   }

@@ -1,5 +1,6 @@
 import { metersBetween, type LatLng, type Place } from "@elseway/shared";
 import type { PlaceType } from "../db/schema";
+import { SERVING_KINDS } from "../region/gazetteer/kindTable";
 import { MIN_PREFIX } from "./plan";
 import type { QueryWord, Reading } from "./query";
 import { FIELDS, type Field } from "./terms";
@@ -25,11 +26,14 @@ export const WEIGHT = {
   distance: 0.5,
   /** The same, from the region's centre, for someone who gave no position. */
   distanceFromCenter: 0.15,
+  /** The same, from the place that the text asks to be near. */
+  distanceFromNamedPlace: 1.5,
 };
 /** A word found only in a place's address is worth this share of one in its name. */
 const ADDRESS_WORTH = 0.8;
 const FILLER_WEIGHT = 0.1;
 const OTHER_NAME_PENALTY = 0.25;
+const BORROWED_NAME_PENALTY = 1;
 const MIN_FIT_OF_WHOLE_KIND = 0.9;
 const PART_KIND_SHARE = 0.6;
 /** Beyond this rank come the stops and signs that borrow the name of what people really want. */
@@ -116,11 +120,12 @@ export function matchOf(candidate: Candidate, { words, penalty }: Reading): Matc
   const elsewhere = kind.map((fit, i) =>
     Math.max(fit, ADDRESS_WORTH * number[i], ADDRESS_WORTH * address[i]),
   );
+  const borrowed = SERVING_KINDS.has(candidate.kind ?? "") ? BORROWED_NAME_PENALTY : 0;
   const matches = candidate.searchNames.split("|").map((name, index) => {
     const match = matchName(words, name.split(" "), elsewhere);
     // A city has a name in every language, so a few letters of one say very little.
     const doubt = index === 0 ? 0 : OTHER_NAME_PENALTY + 2 * (1 - shareTyped(words, name));
-    return { ...match, score: match.score - doubt };
+    return { ...match, score: match.score - doubt - borrowed };
   });
   if (kind.some((fit) => fit > 0)) matches.push(matchKind(words, kind, elsewhere));
 

@@ -4,7 +4,7 @@ import type { Region } from "../region/region";
 import { findCandidates, type Found } from "./candidates";
 import { planFor } from "./plan";
 import { matchOf, standingOf, WEIGHT, type Candidate, type Match, type Viewpoint } from "./ranking";
-import { Query, type Reading } from "./query";
+import { Query, type Reading, type Surroundings } from "./query";
 import { CELL_ZOOM } from "./terms";
 import { loadVocabulary } from "./vocabulary";
 
@@ -33,6 +33,10 @@ function bestOf(scored: Scored[]): Candidate[] {
   return [...byId.values()].slice(0, MAX_RESULTS);
 }
 
+function namesLocality({ candidate, isWhole }: Scored): boolean {
+  return isWhole && candidate.type === "locality";
+}
+
 /** Loads the region's vocabulary, and returns its search. Results come best first. */
 export async function createPlaceSearch(db: Database, region: Region): Promise<PlaceSearch> {
   const vocabulary = await loadVocabulary(db, region.id);
@@ -54,20 +58,45 @@ export async function createPlaceSearch(db: Database, region: Region): Promise<P
     }));
   }
 
-  return async (text, position) => {
-    const query = new Query(text, vocabulary);
-    if (query.isEmpty) return [];
-    const from: Viewpoint = position
-      ? { position, distanceWeight: WEIGHT.distance }
-      : { position: region.center, distanceWeight: WEIGHT.distanceFromCenter };
+  function answerAsTyped(text: string, from: Viewpoint): Promise<Scored[]> {
+    return answer(new Query(text, vocabulary).plainReadings(), from);
+  }
+
+  /** Finds `where`, and then looks for `what` as if from there. */
+  async function answerAround(
+    { what, where }: Surroundings,
+    from: Viewpoint,
+    isSomewhere: (found: Scored) => boolean = () => true,
+  ): Promise<Scored[]> {
+    const [position] = bestOf((await answerAsTyped(where, from)).filter(isSomewhere));
+    if (!position) return [];
+    return answerAsTyped(what, { position, distanceWeight: WEIGHT.distanceFromNamedPlace });
+  }
+
+  /** Takes more liberty with the text at each stage, until something is found. */
+  async function answerQuery(query: Query, from: Viewpoint): Promise<Scored[]> {
+    const stated = query.statedSurroundings;
+    const around = stated ? await answerAround(stated, from) : [];
+    if (around.length > 0) return around;
 
     const scored = await answer(query.plainReadings(), from);
     if (scored.length < FEW_RESULTS && !scored.some(({ isWhole }) => isWhole)) {
       scored.push(...(await answer(query.looseReadings(), from)));
     }
-    if (scored.length === 0) {
-      scored.push(...(await answer(query.partialReadings(), from)));
+    if (scored.length > 0) return scored;
+
+    for (const implied of query.impliedSurroundings) {
+      const inTown = await answerAround(implied, from, namesLocality);
+      if (inTown.length > 0) return inTown;
     }
+    return answer(query.partialReadings(), from);
+  }
+
+  return async (text, position) => {
+    const from: Viewpoint = position
+      ? { position, distanceWeight: WEIGHT.distance }
+      : { position: region.center, distanceWeight: WEIGHT.distanceFromCenter };
+    const scored = await answerQuery(new Query(text, vocabulary), from);
     return bestOf(scored).map(({ type, rank, searchNames, terms, ...place }) => ({
       ...place,
       distanceMeters: position ? Math.round(metersBetween(position, place)) : null,

@@ -6,12 +6,13 @@ const GROUPS = `
   alley aly, parade pde, plaza plz pl, trail trl, heights hts, park pk, mount mt, fort ft, point pt,
   junction jct, station stn, building bldg, university univ uni, hospital hosp, junior jr,
   international intl, north n, south s, east e, west w, northeast ne, northwest nw, southeast se,
-  southwest sw, upper upr, lower lwr, great gt,
+  southwest sw, upper upr, lower lwr, great gt, cross x,
 
   centre center ctr, theatre theater, harbour harbor,
 
   first 1st, second 2nd, third 3rd, fourth 4th, fifth 5th, sixth 6th, seventh 7th, eighth 8th,
   ninth 9th, tenth 10th, eleventh 11th, twelfth 12th,
+  one 1, two 2, three 3, four 4, five 5, six 6, seven 7, eight 8, nine 9, ten 10, eleven 11, twelve 12,
 
   rua r, rue r, avenida av ave avda, travessa tv trav, praca pc pr, largo lg, estrada estr, doutor dr,
   sao s, san s, santo sto, santa sta, calle c, piazza pza, viale vle, chemin ch, strasse str,

@@ -6,7 +6,7 @@ const UMLAUTS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe"
 /** Written without spaces, so each character is searched as a word. */
 const IDEOGRAPH = /[\p{sc=Han}\p{sc=Hangul}]/gu;
 const INNER_PUNCTUATION = /(?<=[\p{L}\p{N}])[-.&+/](?=[\p{L}\p{N}])/gu;
-const FILLER_WORDS = new Set("the and of in at on near".split(" "));
+const FILLER_WORDS = new Set("the and of in at on near de del des di du da das do dos".split(" "));
 
 /** Lower-case ASCII words: "McDonald’s Кремль" gives `mcdonalds` and `kreml`. */
 export function toWords(text: string): string[] {

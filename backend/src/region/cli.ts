@@ -32,7 +32,7 @@ try {
   const region = await importWithProgress({
     source: sourceFromArgument(given),
     databaseUrl: configuredDatabaseUrl(),
-    dataDir: process.env.DATA_DIR || DEFAULT_DATA_DIR,
+    dataDir: process.env.DATA_DIR?.trim() || DEFAULT_DATA_DIR,
     signal: stop.signal,
   });
   console.log(

@@ -6,7 +6,7 @@ import { createScratch } from "../../../test/database";
 import { readConfig } from "../../config";
 import { startServer } from "../../server";
 import { createPlaceSearch } from "../search";
-import { at, HOSPITAL_DOOR, searchTown } from "./searchTown";
+import { at, HOSPITAL_DOOR, searchTown, TERMINAL } from "./searchTown";
 
 let scratch;
 let server;
@@ -81,13 +81,20 @@ describe("the first result", () => {
     "Tesco Express (Supermarket)": ["tesco", "groceries"],
     "Bean There (Café)": ["coffee", "coffee shop near me", "cafés"],
     "Boots (Pharmacy)": ["pharmacy", "chemist", "nearest pharmacy", "pharm"],
-    "Village Dispensary (Pharmacy)": ["pharmacy in farleigh"],
+    "Village Dispensary (Pharmacy)": ["pharmacy in farleigh", "pharmacies near kiosk number 1999"],
     "Shell (Fuel)": ["petrol", "gas station"],
     "Parking (Parking)": ["car park"],
     "Belle Vue (Park)": ["park"],
     "Newport (Town)": ["newport", "casnewydd"],
     "NP20 1FW (Postcode)": ["np20 1fw", "NP201FW"],
-    "NP20 (Postcode)": ["np20"],
+    "NP20 (Postcode)": ["np20", "np20 1fx", "NP201FX"],
+    "Newport Waterloo (Station)": ["waterloo station"],
+    "King's Cross (Metro station)": ["kings x", "tube station", "subway", "gart"],
+    "7-Eleven (Convenience store)": ["7-11", "seven eleven"],
+    "The Codfather (Fast food)": ["fish and chips", "fish & chips"],
+    "Avenida dos Aliados (Street)": ["av aliados"],
+    "Farmácia A (Pharmacy)": ["farmacia", "farmácias"],
+    "Severnside (Airport)": ["airport", "svn"],
   };
   for (const [expected, texts] of Object.entries(FIRST_RESULTS)) {
     test(`is ${expected}`, async () => {
@@ -133,6 +140,17 @@ describe("search", () => {
   test("leads to a large place's main entrance", async () => {
     const [hospital] = await search("royal infirmary");
     assert.ok(metersBetween(hospital, HOSPITAL_DOOR) < 1);
+  });
+
+  test("leads to an airport's largest terminal, not a gate in its fence", async () => {
+    assert.ok(metersBetween((await search("severnside"))[0], TERMINAL) < 20);
+  });
+
+  test("finds the branch nearest to a town that has none of its own", async () => {
+    for (const text of ["lidl farleigh", "lidl in farleigh", "lidl near farleigh"]) {
+      const [first] = await search(text);
+      assert.deepEqual([first.name, Math.round(first.distanceMeters / 1000)], ["Lidl", 15], text);
+    }
   });
 
   test("gives no distance without a position", async () => {

@@ -2,6 +2,7 @@ import { OsmBuilder } from "../../../../dev/town/osmBuilder";
 import { gridAt, square } from "../../../test/fixtureMap";
 
 export const at = gridAt({ lat: 51.59, lng: -3 });
+export const TERMINAL = at(7000, 7100);
 export const HOSPITAL_DOOR = square(at(900, 900), 300)[2];
 
 /** A town with one case of everything that search must get right. */
@@ -67,6 +68,27 @@ export function searchTown() {
   osm.area(square(at(900, 900), 300), { amenity: "hospital", name: "Royal Infirmary" });
   osm.node(square(at(900, 900), 300)[0], { entrance: "service" });
   osm.node(HOSPITAL_DOOR, { entrance: "main" });
+
+  place("Newport Waterloo", 2000, 800, { railway: "station" });
+  place("Waterloo Station", 1990, 800, { amenity: "toilets" });
+  place("King's Cross", 2500, 800, { railway: "station", network: "Gwent Underground;GART" });
+  place("7-Eleven", 6000, 900, { shop: "convenience" });
+  place("The Codfather", 6100, 900, { amenity: "fast_food", cuisine: "fish_and_chips" });
+  place("Fish and Chips", 17_000, 20, { amenity: "fast_food" });
+  place("Lidl", 6200, 900, { shop: "supermarket" });
+  place("Lidl", 15_000, 100, { shop: "supermarket" });
+  street("Avenida dos Aliados", 800);
+  for (let i = 0; i < 8; i++)
+    place(`Farmácia ${"ABCDEFGH"[i]}`, 3000 + i * 300, 0, { amenity: "pharmacy" });
+  place("Farmácia", 14_000, 900, { amenity: "pharmacy" });
+
+  street("Airport Way", 9000, 6000, 9000);
+  place("Town Heliport", 1500, 1500, { aeroway: "aerodrome" });
+  const airfield = square(at(7800, 7800), 2000);
+  osm.area(airfield, { aeroway: "aerodrome", iata: "SVN", name: "Severnside" });
+  osm.node(airfield[2], { barrier: "gate" });
+  osm.area(square(TERMINAL, 100), { aeroway: "terminal", building: "yes" });
+  osm.area(square(at(8500, 7100), 30), { aeroway: "terminal", building: "yes" });
 
   // Enough of one word that a search for it cannot weigh every match.
   for (let i = 0; i < 1000; i++) {

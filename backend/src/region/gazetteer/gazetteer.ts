@@ -5,8 +5,10 @@ import { nameOf } from "../osm/names";
 import { distinctAddresses, postcodes, type Door } from "./addresses";
 import { addressOf, providerIdOf, type Entry } from "./entry";
 import { distinctLocalities, localityFinder, localityOf, type Locality } from "./localities";
+import { withLocalKeywords } from "./localKeywords";
 import { distinctPois, poiOf, type Poi } from "./pois";
 import { joinStreets, streetFinder, streetWayOf, type StreetWay } from "./streets";
+import { terminalFinder } from "./terminals";
 
 /** Gathers what can be searched for as an extract is read, and then lists each thing once. */
 export class Gazetteer {
@@ -14,6 +16,7 @@ export class Gazetteer {
   private readonly ways: StreetWay[] = [];
   private readonly pois: Poi[] = [];
   private readonly doors: Door[] = [];
+  private readonly terminals: Feature[] = [];
 
   add(feature: Feature): void {
     const { tags, entrance } = feature;
@@ -24,6 +27,7 @@ export class Gazetteer {
     if (locality) this.localities.push(locality);
     if (way) this.ways.push(way);
     if (poi) this.pois.push(poi);
+    if (tags.aeroway === "terminal") this.terminals.push(feature);
     if (tags["addr:housenumber"] || tags["addr:postcode"]) {
       const providerId = providerIdOf(feature);
       this.doors.push({
@@ -65,7 +69,9 @@ export class Gazetteer {
     yield* located(postcodes(this.doors));
 
     const streetAt = streetFinder(this.ways);
-    for (const poi of located(distinctPois(this.pois))) {
+    const terminalOf = terminalFinder(this.terminals);
+    for (const poi of located(withLocalKeywords([...distinctPois(this.pois)]))) {
+      if (poi.kind === "Airport") poi.entrance = terminalOf(poi.point) ?? poi.entrance;
       poi.address.street ??= streetAt(poi.entrance ?? poi.point);
       yield poi;
     }

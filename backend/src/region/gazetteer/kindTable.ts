@@ -35,8 +35,14 @@ export const KINDS_BY_CATEGORY: Record<Category, KindRow[]> = {
   ],
   other: [
     ["aeroway=aerodrome", "Airport", 20],
+    ["aeroway=airstrip|heliport", "Airfield", 66, "airport"],
     ["aeroway=terminal", "Airport terminal", 40, "airport"],
-    ["station=subway", "Metro station", 35, "station, metro, subway, tube, underground"],
+    [
+      "station=subway",
+      "Metro station",
+      35,
+      "station, metro, subway, tube, underground, subway station, tube station, underground station",
+    ],
     ["railway=station|halt", "Station", 32, "train, train station, railway station"],
     ["amenity=bus_station", "Bus station", 42, "coach station"],
     ["amenity=ferry_terminal", "Ferry terminal", 42, "ferry"],
@@ -72,7 +78,7 @@ export const KINDS_BY_CATEGORY: Record<Category, KindRow[]> = {
     ["amenity=bank", "Bank", 62],
     ["amenity=atm", "Cash machine", 80, "atm, cash, cashpoint"],
     ["amenity=parking", "Parking", 76, "car park, parking lot, parking garage"],
-    ["amenity=toilets", "Toilets", 80, "toilet, restroom, wc, bathroom"],
+    ["amenity=toilets", "Toilets", 80, "toilet, public toilet, restroom, wc, bathroom"],
     ["amenity=bicycle_rental", "Bike hire", 82, "bike rental, bike share"],
     ["amenity=place_of_worship", "Place of worship", 58],
     ["leisure=fitness_centre", "Gym", 64, "fitness"],
@@ -141,6 +147,17 @@ export const USEFUL_UNNAMED = new Set([
   "Parking",
   "Toilets",
   "Playground",
+]);
+
+/** Often named after the place that they serve, which is what someone who types that name wants. */
+export const SERVING_KINDS = new Set([
+  "Parking",
+  "Cash machine",
+  "Toilets",
+  "Bike hire",
+  "Information",
+  "Playground",
+  "Junction",
 ]);
 
 export const HOUSES_OF_WORSHIP = new Map<string | undefined, string>([

@@ -18,6 +18,8 @@ export interface Kind {
   isOutline?: boolean;
 }
 
+const METRO_NETWORK = /\b(underground|subway|u-bahn)\b/i;
+
 const LISTED = Object.entries(KINDS_BY_CATEGORY).flatMap(([name, rows]) =>
   rows.map(([tag, kind, rank, alsoCalled]) => {
     const category = name as Category;
@@ -56,11 +58,26 @@ function unlistedKindOf(tags: Tags): Kind | undefined {
   };
 }
 
+/** The tags, corrected where people would not call the place what its main tag does. */
+function asPeopleSay(tags: Tags, cuisines: string[]): Tags {
+  if (tags.amenity === "fast_food" && cuisines.includes("coffee_shop")) {
+    return { ...tags, amenity: "cafe" };
+  }
+  if (tags.aeroway === "aerodrome" && !tags.iata) return { ...tags, aeroway: "airstrip" };
+  if (
+    tags.railway === "station" &&
+    (tags.subway === "yes" || METRO_NETWORK.test(tags.network ?? ""))
+  ) {
+    return { ...tags, station: "subway" };
+  }
+  return tags;
+}
+
 /** What a place is, or undefined if it is not somewhere to go. */
 export function kindOf(mapped: Tags): Kind | undefined {
   const cuisines = mapped.cuisine?.split(/[;,]/, 8) ?? [];
-  const isCoffeeCounter = mapped.amenity === "fast_food" && cuisines.includes("coffee_shop");
-  const tags: Tags = isCoffeeCounter ? { ...mapped, amenity: "cafe" } : mapped;
+  const networks = (mapped.railway && mapped.network?.split(";", 8)) || [];
+  const tags = asPeopleSay(mapped, cuisines);
 
   const fitting = LISTED.filter(({ key, values }) =>
     values.includes(tags[key]?.split(";", 1)[0] ?? ""),
@@ -70,6 +87,6 @@ export function kindOf(mapped: Tags): Kind | undefined {
   const main = fitting.find(({ values }) => values.includes("fuel")) ?? fitting[0];
   const worship = main.values.includes("place_of_worship") && HOUSES_OF_WORSHIP.get(tags.religion);
   const kind = worship || main.kind.kind;
-  const keywords = [kind, ...fitting.flatMap((row) => row.kind.keywords), ...cuisines];
+  const keywords = [kind, ...fitting.flatMap((row) => row.kind.keywords), ...cuisines, ...networks];
   return { ...main.kind, kind, keywords };
 }

@@ -7,7 +7,7 @@ import { labelOf, otherNamesOf, tidy } from "../osm/names";
 import { widen } from "../shapes";
 import { addressOf, completeAddress, providerIdOf, type Entry } from "./entry";
 import { kindOf } from "./kinds";
-import { USEFUL_UNNAMED } from "./kindTable";
+import { SERVING_KINDS, USEFUL_UNNAMED } from "./kindTable";
 
 export interface Poi extends Entry {
   isOutline?: boolean;
@@ -24,8 +24,7 @@ const REACH_METERS = 20;
 /** Mapped once for each platform or side of the road. */
 const STOP_KIND = /^(Station|Metro station|Junction|Ferry terminal|.* stop)$/;
 const STOP_REACH_METERS = 150;
-/** Often named after the place that they serve, but somewhere else to go. */
-const SERVING_KIND = /^(Parking|Fuel|Cash machine|Bike hire|Information|Playground|.*[Ss]tation)$/;
+const STATION_KIND = /^fuel$|station$/i;
 /** "Tesco Express" is a Tesco. */
 const BRANCH_FORMAT = / (Express|Extra|Metro|Local|Superstore|Supermarket)$/i;
 
@@ -83,7 +82,7 @@ function mergeNeighbours(neighbours: Poi[]): Poi[] {
   const outlines = neighbours.filter((poi) => poi.isOutline);
   const sorts = groupBy(
     neighbours.filter((poi) => !poi.isOutline),
-    ({ category, kind }) => (SERVING_KIND.test(kind) ? kind : category),
+    ({ category, kind }) => (SERVING_KINDS.has(kind) || STATION_KIND.test(kind) ? kind : category),
   );
   const [main = [], ...lesser] = [...sorts.values()].sort(([a], [b]) => a.rank - b.rank);
   return [[...main, ...outlines], ...lesser].map(merge);
