@@ -17,6 +17,8 @@ export const TILES_PER_CALL = 10;
 export interface Capacity {
   running: number;
   waiting: number;
+  /** `MAX_QUEUE_MS` unless given. */
+  maxWaitMs?: number;
 }
 
 export const PLACES_CAPACITY: Capacity = { running: 8, waiting: 400 };

@@ -5,17 +5,17 @@ import type { RequestHandler } from "express";
 import { MAX_QUEUE_MS, type Capacity } from "./limits";
 
 /** Runs work in turn. It refuses at once if the queue is full, or later if the turn never comes. */
-export type Gate = (work: () => Promise<void>) => Promise<void>;
+export type Gate = <T>(work: () => Promise<T>) => Promise<T>;
 
-export function createGate({ running, waiting }: Capacity): Gate {
+export function createGate({ running, waiting, maxWaitMs = MAX_QUEUE_MS }: Capacity): Gate {
   const busy = new Refusal("unavailable", "The server is busy. Try again shortly.");
-  const turns = withTimeout(new Semaphore(running), MAX_QUEUE_MS, busy);
+  const turns = withTimeout(new Semaphore(running), maxWaitMs, busy);
   let admitted = 0;
   return async (work) => {
     if (admitted >= running + waiting) throw busy;
     admitted++;
     try {
-      await turns.runExclusive(work);
+      return await turns.runExclusive(work);
     } finally {
       admitted--;
     }

@@ -100,6 +100,7 @@ function routePaths(): Json {
             "too_large",
             "outside_coverage",
             "no_route",
+            "too_far",
             "unavailable",
           ),
         },

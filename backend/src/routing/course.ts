@@ -1,5 +1,6 @@
 import { decodeLine, rulerAt, turnBetween, type LngLat } from "@elseway/shared";
 import type { OsrmClass, OsrmIntersection, OsrmRoute, OsrmStep } from "./osrm";
+import { roadNameOf } from "./roadNames";
 
 export interface Junction {
   intersection: OsrmIntersection;
@@ -9,6 +10,8 @@ export interface Junction {
 export interface CourseStep {
   osrm: OsrmStep;
   junctions: Junction[];
+  /** What its signs call it. Empty if it has no name or number. */
+  road: string;
 }
 
 /** An engine's route with its line decoded and every junction placed on that line. */
@@ -32,22 +35,26 @@ function findPoint(line: readonly LngLat[], location: LngLat, from: number): num
   return nearest.index;
 }
 
+function isMostlyMotorway(junctions: Junction[]): boolean {
+  return junctions.filter((one) => hasClass(one, "motorway")).length * 2 >= junctions.length;
+}
+
 export function courseOf(route: OsrmRoute): Course {
   const { geometry } = route;
   const line = typeof geometry === "string" ? decodeLine(geometry) : geometry.coordinates;
   let pointIndex = 0;
   const steps = route.legs.flatMap((leg) => {
     const legStart = pointIndex;
-    return leg.steps.map((osrm) => ({
-      osrm,
-      junctions: osrm.intersections.map((intersection) => {
+    return leg.steps.map((osrm) => {
+      const junctions = osrm.intersections.map((intersection) => {
         pointIndex =
           intersection.geometry_index === undefined
             ? findPoint(line, intersection.location, pointIndex)
             : legStart + intersection.geometry_index;
         return { intersection, pointIndex };
-      }),
-    }));
+      });
+      return { osrm, junctions, road: roadNameOf(osrm, isMostlyMotorway(junctions)) };
+    });
   });
   return { route, line, steps };
 }

@@ -5,10 +5,10 @@ import {
   type TravelMode,
   type TurnDirection,
 } from "@elseway/shared";
-import { hasClass, type Course, type CourseStep } from "./course";
+import type { Course, CourseStep } from "./course";
 import { readLanes } from "./lanes";
 import type { OsrmIntersection, OsrmStep } from "./osrm";
-import { roadNameOf, signpostOf, type Signpost } from "./roadNames";
+import { signpostOf, type Signpost } from "./roadNames";
 import { directionOf } from "./turns";
 
 type Action =
@@ -111,11 +111,6 @@ function rivalAngles({ bearings, entry, in: wayIn, out }: OsrmIntersection): num
     .map((bearing) => Math.abs(turnBetween(bearings[wayIn] + 180, bearing)));
 }
 
-export function roadOf({ osrm, junctions }: CourseStep): string {
-  const motorwayJunctions = junctions.filter((junction) => hasClass(junction, "motorway"));
-  return roadNameOf(osrm, motorwayJunctions.length * 2 >= junctions.length);
-}
-
 function readMove(step: CourseStep, previous: CourseStep | undefined, mode: TravelMode): Move {
   const { osrm } = step;
   const { intersection, pointIndex } = step.junctions[0];
@@ -129,8 +124,8 @@ function readMove(step: CourseStep, previous: CourseStep | undefined, mode: Trav
     meters: osrm.distance,
     seconds: osrm.duration,
     drivingSide: osrm.driving_side ?? "right",
-    road: roadOf(step),
-    fromRoad: previous ? roadOf(previous) : "",
+    road: step.road,
+    fromRoad: previous?.road ?? "",
     way: wayKindOf(osrm),
     signpost: signpostOf(osrm),
     hasRivalAhead: rivals.some((degrees) => degrees < ROUGHLY_STRAIGHT_DEGREES),

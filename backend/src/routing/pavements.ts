@@ -1,4 +1,5 @@
 import { turnBetween } from "@elseway/shared";
+import { groupBy } from "../region/groups";
 import { bearingOver, placeBeyond, type Course } from "./course";
 import type { Engine, NearbyRoad } from "./engine";
 import { wayKindOf } from "./moves";
@@ -23,19 +24,23 @@ function runsAlong({ heading }: NearbyRoad, bearing: number): boolean {
  */
 export async function namePavements(engine: Engine, courses: readonly Course[]): Promise<void> {
   const probes = courses.flatMap(({ steps, line }) =>
-    steps.flatMap(({ osrm, junctions: [{ pointIndex }] }) => {
+    steps.flatMap((step) => {
+      const { osrm, junctions } = step;
+      const [{ pointIndex }] = junctions;
       if (osrm.name || osrm.distance < MIN_STRETCH_METERS || !wayKindOf(osrm)) return [];
       const meters = Math.min(osrm.distance / 2, PROBE_METERS);
       const [lon, lat] = placeBeyond(line, pointIndex, meters);
       const bearing = bearingOver(line, pointIndex, meters / 2, meters * 1.5);
-      return [{ osrm, lat, lon, bearing }];
+      return [{ step, lat, lon, bearing }];
     }),
   );
-  if (probes.length === 0) return;
+  // Alternatives share their first and last stretches.
+  const spots = [...groupBy(probes, ({ lat, lon }) => `${lat} ${lon}`).values()];
+  if (spots.length === 0) return;
 
   const nearby = await engine.locate({
     costing: COSTINGS.drive,
-    locations: probes.map(({ lat, lon }) => ({
+    locations: spots.map(([{ lat, lon }]) => ({
       lat,
       lon,
       search_cutoff: BESIDE_METERS,
@@ -48,8 +53,10 @@ export async function namePavements(engine: Engine, courses: readonly Course[]):
       },
     })),
   });
-  probes.forEach(({ osrm, bearing }, index) => {
+  spots.forEach((atSpot, index) => {
+    const [{ bearing }] = atSpot;
     const names = nearby[index].find((road) => runsAlong(road, bearing))?.edge_info.names ?? [];
-    osrm.name = names.find((name) => !isRoadNumber(name)) ?? "";
+    const street = names.find((name) => !isRoadNumber(name));
+    for (const { step } of atSpot) step.road = street ?? step.road;
   });
 }

@@ -35,7 +35,7 @@ function checkTrip(request: RouteRequest, bounds: Bounds): void {
   const { origin, destination, mode } = request;
   if (metersBetween(origin, destination) > MAX_TRIP_KM[mode] * 1000) {
     throw new Refusal(
-      "no_route",
+      "too_far",
       `That is too far to ${mode}: the limit is ${MAX_TRIP_KM[mode]} km in a straight line.`,
     );
   }

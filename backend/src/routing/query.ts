@@ -31,8 +31,13 @@ export interface Attempt {
   startsOnStreet?: boolean;
 }
 
-/** Nobody is set down on a motorway or a ferry, or in the tunnel under their destination. */
-const STREETS_ONLY = { max_road_class: "trunk", exclude_tunnel: true, exclude_ferry: true };
+/** Nobody is set down on a motorway, a ramp or a ferry, or in the tunnel under their destination. */
+const STREETS_ONLY = {
+  max_road_class: "trunk",
+  exclude_ramp: true,
+  exclude_tunnel: true,
+  exclude_ferry: true,
+};
 
 function startFor({ origin, mode }: RouteRequest, { startsOnStreet }: Attempt): Query {
   if (startsOnStreet) return { search_filter: STREETS_ONLY };

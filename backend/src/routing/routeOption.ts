@@ -10,7 +10,7 @@ import {
 import type { SpeedUnit } from "../db/schema";
 import { bearingOver, courseOf, uses, type Course } from "./course";
 import { instructionFor, maneuverFor } from "./instructions";
-import { readMoves, roadOf, type Move } from "./moves";
+import { readMoves, type Move } from "./moves";
 import type { OsrmRoute } from "./osrm";
 import { simplifyMoves } from "./simplify";
 import { speedLimitsOf, tunnelsOf } from "./spans";
@@ -57,9 +57,8 @@ function toSteps(course: Course, mode: TravelMode): Step[] {
 /** The route's named roads, the one that it follows furthest first. */
 export function roadsByLength({ steps }: Course): string[] {
   const meters = new Map<string, number>();
-  for (const step of steps) {
-    const road = roadOf(step);
-    if (road) meters.set(road, (meters.get(road) ?? 0) + step.osrm.distance);
+  for (const { road, osrm } of steps) {
+    if (road) meters.set(road, (meters.get(road) ?? 0) + osrm.distance);
   }
   return [...meters].sort(([, a], [, b]) => b - a).map(([road]) => road);
 }

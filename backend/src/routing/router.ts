@@ -1,5 +1,7 @@
+import { gzipSync } from "node:zlib";
 import { Refusal, routeRequestSchema } from "@elseway/shared";
 import { json, Router } from "express";
+import { sendGzipped } from "../middleware/gzipped";
 import { MAX_BODY_BYTES } from "../middleware/limits";
 import type { Gate } from "../middleware/overload";
 import type { Region } from "../region/region";
@@ -21,7 +23,10 @@ export function createRoutingRouter({ engine, region, gate }: RoutingDependencie
     }
     const request = routeRequestSchema.parse(req.body);
     await gate(async () => {
-      if (!res.closed) res.json(await planRoutes(engine, region, request));
+      if (res.closed) return;
+      const routes = await planRoutes(engine, region, request);
+      // Zipping a reply takes less time than handing it to another thread to be zipped.
+      sendGzipped(req, res, "json", gzipSync(JSON.stringify(routes)));
     });
   });
 }

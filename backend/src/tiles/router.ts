@@ -1,8 +1,8 @@
-import { gunzipSync } from "node:zlib";
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, type TileJson } from "@elseway/shared";
-import { type Request, type Response, Router } from "express";
+import { type Request, Router } from "express";
 import { z } from "zod";
 import type { Database } from "../db/client";
+import { sendGzipped } from "../middleware/gzipped";
 import type { Region } from "../region/region";
 import { createTileMaker } from "./tileMaker";
 import { createTileStore } from "./tileStore";
@@ -32,16 +32,6 @@ const addressSchema = z
   })
   .refine((tile) => tile.x < 2 ** tile.z, { path: ["x"], message: "Too big for this zoom" })
   .refine((tile) => tile.y < 2 ** tile.z, { path: ["y"], message: "Too big for this zoom" });
-
-function sendTile(request: Request, response: Response, gzipped: Buffer): void {
-  if (gzipped.length === 0) {
-    response.status(204).end();
-    return;
-  }
-  response.type("application/vnd.mapbox-vector-tile").vary("Accept-Encoding");
-  if (request.acceptsEncodings("gzip")) response.set("Content-Encoding", "gzip").end(gzipped);
-  else response.end(gunzipSync(gzipped));
-}
 
 export function createTilesRouter({ db, region, closed }: TilesDeps): Router {
   const store = createTileStore(createTileMaker(db, region, closed));
@@ -80,7 +70,8 @@ export function createTilesRouter({ db, region, closed }: TilesDeps): Router {
     const gzipped = await store.get(tile, () => !response.destroyed);
     // A phone with an older address still gets streets, but no cache may file them under it.
     response.set("Cache-Control", request.query.v === version ? KEEP_FOREVER : "no-store");
-    sendTile(request, response, gzipped);
+    if (gzipped.length === 0) response.status(204).end();
+    else sendGzipped(request, response, "application/vnd.mapbox-vector-tile", gzipped);
   });
 
   return router;

@@ -1,6 +1,6 @@
 import { Refusal } from "@elseway/shared";
 import { LRUCache } from "lru-cache";
-import pLimit from "p-limit";
+import { createGate } from "../middleware/overload";
 import type { TileAddress } from "./tileGrid";
 import type { TileMaker } from "./tileMaker";
 
@@ -18,6 +18,8 @@ const DEFAULT_LIMITS = { cacheBytes: 256 * 2 ** 20, maxWaiting: 200 };
 
 /** The key and bookkeeping of an entry, so that empty tiles also fill the cache. */
 const ENTRY_BYTES = 512;
+/** The map has no 10 s timeout, and a refused tile leaves a hole in it, so tiles wait longer. */
+const MAX_WAIT_MS = 30_000;
 
 /**
  * Makes each tile once, however many ask for it, and keeps the most recently used. A tile whose
@@ -29,12 +31,13 @@ export function createTileStore(maker: TileMaker, limits = DEFAULT_LIMITS): Tile
     sizeCalculation: (bytes) => bytes.length + ENTRY_BYTES,
   });
   const orders = new Map<string, Order>();
-  const inTurn = pLimit(maker.concurrency);
+  const inTurn = createGate({
+    running: maker.concurrency,
+    waiting: limits.maxWaiting,
+    maxWaitMs: MAX_WAIT_MS,
+  });
 
   function placeOrder(key: string, tile: TileAddress): Order {
-    if (orders.size >= maker.concurrency + limits.maxWaiting) {
-      throw new Refusal("unavailable", "Too many tiles are being made. Try again shortly.");
-    }
     const callers: Order["callers"] = [];
     const bytes = inTurn(async () => {
       if (!callers.some((isWanted) => isWanted())) {

@@ -1,5 +1,7 @@
-/** The two refusals that Retry can't help with, and everything else. */
-export type ApiFailure = "outside_coverage" | "no_route" | "unreachable";
+/** The refusals that Retry can't help with. Every other failure is "unreachable". */
+export const FINAL_REFUSALS = ["outside_coverage", "no_route", "too_far"] as const;
+
+export type ApiFailure = (typeof FINAL_REFUSALS)[number] | "unreachable";
 
 export const FAILURE_TEXT: Record<ApiFailure, { title: string; advice: string }> = {
   unreachable: {
@@ -13,6 +15,10 @@ export const FAILURE_TEXT: Record<ApiFailure, { title: string; advice: string }>
   no_route: {
     title: "No route found",
     advice: "There is no way there for this travel mode. Try another mode or a place nearby.",
+  },
+  too_far: {
+    title: "Too far for one trip",
+    advice: "Elseway can't plan that far in this travel mode. Choose a stop along the way.",
   },
 };
 

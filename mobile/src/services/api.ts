@@ -7,15 +7,14 @@ import {
 } from "@elseway/shared";
 import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
 import type { ZodType } from "zod";
-import { ApiError } from "@/lib/apiError";
+import { ApiError, FINAL_REFUSALS } from "@/lib/apiError";
 import type { Api } from "./types";
 
 export const API_TIMEOUT_MS = 10_000;
 
 function toApiError(error: unknown): ApiError {
   const body = isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : null;
-  const code = body?.error.code;
-  return new ApiError(code === "outside_coverage" || code === "no_route" ? code : "unreachable");
+  return new ApiError(FINAL_REFUSALS.find((code) => code === body?.error.code) ?? "unreachable");
 }
 
 export function createApi(baseURL: string, timeout: number = API_TIMEOUT_MS): Api {

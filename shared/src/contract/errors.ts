@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   outside_coverage: 422,
   no_route: 422,
+  too_far: 422,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

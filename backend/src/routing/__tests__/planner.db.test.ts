@@ -143,6 +143,10 @@ describe("the ends of a trip", () => {
     assertAt(await best(at(150, 100), at(1550, 2450)), -1, at(1550, 2300));
   });
 
+  it("does not end on a motorway's ramp", async () => {
+    assertAt(await best(at(150, 100), at(2100, 2440)), -1, at(2100, 2300));
+  });
+
   it("refuses an end that is far from any road, or outside the region", async () => {
     assertAt(await best(at(150, 100), at(250, -200)), -1, at(250, 0));
     await assert.rejects(plan(at(150, 100), at(0, 14_000)), { code: "outside_coverage" });
@@ -155,7 +159,7 @@ describe("the ends of a trip", () => {
   it("refuses ends that nothing joins, or that are too far apart", async () => {
     await assert.rejects(plan(at(150, 100), at(8100, 0)), { code: "no_route" });
     await assert.rejects(plan(at(0, 0), at(70_000, 0), { mode: "walk" }), {
-      code: "no_route",
+      code: "too_far",
       message: /60 km/,
     });
   });
