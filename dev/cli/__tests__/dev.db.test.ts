@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { rm } from "node:fs/promises";
-import { createServer, type AddressInfo } from "node:net";
+import { readFile, rm } from "node:fs/promises";
+import { createServer, type RequestListener } from "node:http";
+import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { after, before, describe, it } from "node:test";
 import { fileURLToPath } from "node:url";
@@ -14,8 +15,8 @@ import { ensureRegion } from "../support/devRegion";
 
 const COMMAND = fileURLToPath(new URL("../dev.ts", import.meta.url));
 
-async function takePort() {
-  const server = createServer();
+async function takePort(answer?: RequestListener) {
+  const server = createServer(answer);
   await once(server.listen(0), "listening");
   return { server, port: String((server.address() as AddressInfo).port) };
 }
@@ -80,9 +81,18 @@ describe("the region that npm run dev serves", () => {
     assert.deepEqual(await loaded(), first);
   });
 
+  it("can come from a web address", async (t) => {
+    const extract = await readFile(join(scratch.dataDir, "petitville.osm.pbf"));
+    const { server, port } = await takePort((_req, res) => res.end(extract));
+    t.after(() => server.close());
+    await ensureRegion(scratch, { region: `http://127.0.0.1:${port}/latest.osm.pbf?key=1` });
+    const { name, source } = await loaded();
+    assert.deepEqual([name, source], ["Petitville", "latest.osm.pbf"]);
+  });
+
   it("is not replaced by the sample town when its graph is missing", async () => {
     await rm((await loaded()).graphFolder, { recursive: true });
-    await assert.rejects(ensureRegion(scratch, {}), /--region petitville\.osm\.pbf/);
+    await assert.rejects(ensureRegion(scratch, {}), /--region \w+\.osm\.pbf/);
     assert.equal((await loaded()).name, "Petitville");
   });
 });
