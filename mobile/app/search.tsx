@@ -1,4 +1,4 @@
-import { MIN_QUERY_LENGTH, type Place } from "@elseway/shared";
+import type { Place } from "@elseway/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { Page } from "@/components/Page";
@@ -9,7 +9,7 @@ import { StateMessage } from "@/components/StateMessage";
 import { BackButton } from "@/components/TitleBar";
 import { useGo } from "@/hooks/useGo";
 import { useRuntime } from "@/hooks/useRuntime";
-import { tidyText } from "@/lib/labels";
+import { isSearchable, tidyText } from "@/lib/labels";
 
 const RECENT_COUNT = 12;
 
@@ -21,7 +21,7 @@ export default function SearchScreen(): ReactNode {
   const query = tidyText(text);
 
   function submit(): void {
-    if (query.length >= MIN_QUERY_LENGTH) recordSearch(query, null);
+    if (isSearchable(query)) recordSearch(query, null);
   }
 
   function pick(place: Place): void {

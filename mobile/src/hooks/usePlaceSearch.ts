@@ -1,7 +1,7 @@
-import { MIN_QUERY_LENGTH, type FoundPlace } from "@elseway/shared";
+import type { FoundPlace } from "@elseway/shared";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useDebounce } from "use-debounce";
-import { tidyText } from "@/lib/labels";
+import { isSearchable, tidyText } from "@/lib/labels";
 import { usePosition } from "./usePosition";
 import { useRuntime } from "./useRuntime";
 
@@ -21,12 +21,12 @@ export function usePlaceSearch(text: string): PlaceResults | null {
   const near = usePosition(500);
   const typed = tidyText(text);
   const [query] = useDebounce(typed, DEBOUNCE_MS);
-  const enabled = query.length >= MIN_QUERY_LENGTH;
+  const enabled = isSearchable(query);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ["search", query, near],
     queryFn: ({ signal }) => (enabled ? api.search(query, near, signal) : []),
     placeholderData: keepPreviousData,
   });
-  if (typed.length < MIN_QUERY_LENGTH) return null;
+  if (!isSearchable(typed)) return null;
   return { places: data, error, loading: isFetching || typed !== query, retry: () => refetch() };
 }

@@ -1,3 +1,4 @@
+import { searchQuerySchema } from "@elseway/shared";
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 import type { SavedKind } from "./records";
@@ -10,6 +11,11 @@ export function tidyText(text: string): string {
     .normalize("NFC")
     .replace(/[\s\u200b]+/g, " ")
     .trim();
+}
+
+/** Whether the backend would take this text as a search. */
+export function isSearchable(query: string): boolean {
+  return searchQuerySchema.shape.q.safeParse(query).success;
 }
 
 /** Length is counted as people see it: a flag, or a letter with its marks, is one character. */

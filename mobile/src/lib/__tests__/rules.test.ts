@@ -4,7 +4,7 @@ import { encodeLine } from "@elseway/shared";
 import { aTrip } from "../../../test/records";
 import { createClockText } from "../clockText";
 import { coversLetters } from "../fontCoverage";
-import { defaultLabel, labelSchema } from "../labels";
+import { defaultLabel, isSearchable, labelSchema } from "../labels";
 import { locationNeed } from "../locationNeed";
 import { closeTrip, whyNoMileage } from "../mileage";
 import { isAfterSunset } from "../night";
@@ -49,6 +49,10 @@ describe("labels", () => {
       assert.match(labelSchema.safeParse(letter.repeat(41)).error.issues[0].message, /40/);
     }
     assert.equal(labelSchema.safeParse(" \u200b ").success, false);
+  });
+
+  it("searches only for what the backend takes", () => {
+    assert.deepEqual(["a", "🍕", "ab", "東京"].map(isSearchable), [false, false, true, true]);
   });
 
   it("shortens a long name to a valid label", () => {
