@@ -123,7 +123,7 @@ test("a trip survives a reload with no signal, and reroutes when it returns", as
   await expect(phone.text(/^Offline/)).toBeHidden();
 });
 
-test("the controls of a trip: mute, settings, overview, pan, back and End", async ({
+test("the controls of a trip: mute, settings, overview, pan, keys, back and End", async ({
   phone,
   page,
 }) => {
@@ -133,7 +133,7 @@ test("the controls of a trip: mute, settings, overview, pan, back and End", asyn
   await phone.tap("I understand", "Not now");
   await expect(phone.text("Guidance runs only while the app is open.")).toBeVisible();
 
-  await phone.tap("Mute");
+  await phone.button("Mute").dblclick();
   const said = await phone.spoken();
   await phone.travel(60);
   expect(await phone.spoken()).toEqual(said);
@@ -150,9 +150,18 @@ test("the controls of a trip: mute, settings, overview, pan, back and End", asyn
   await page.mouse.up();
   await phone.tap("Re-centre");
 
+  const question = phone.control("alertdialog", "End this trip?");
+  await phone.button("End").press("Enter");
+  await expect(question).toBeFocused();
+  await expect(phone.button("Overview")).toBeHidden();
+  await page.keyboard.press("Escape");
+  await expect(phone.button("End")).toBeFocused();
+  await page.keyboard.press("Escape");
+  await phone.button("Keep going").press("Enter");
+
   await page.goBack();
   await page.goForward();
-  await phone.tap("End", "Keep going", "End", "End trip");
+  await phone.tap("End", "End trip");
   await expect(phone.control("heading", "Ended early")).toBeVisible();
 });
 

@@ -33,16 +33,22 @@ test("5. Switching worlds", async ({ phone, page, context }) => {
   await expect(phone.control("group", distance)).toBeVisible();
 });
 
-test("swiping the carousel applies a world, and a restart keeps it", async ({ phone, page }) => {
+test("swiping or tapping the carousel applies a world, and a restart keeps it", async ({
+  phone,
+  page,
+}) => {
   await phone.open();
-  await phone.tap("Worlds");
+  await phone.button("Worlds").dblclick();
   await phone.settle();
+  await expect(phone.screen.getByRole("radio", { name: WORLDS[0].name })).toBeChecked();
   const { y, height } = await page.getByTestId("world-carousel").boundingBox();
   await page.mouse.move(300, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(130, y + height / 2, { steps: 17 });
   await page.mouse.up();
   await expect(phone.map).toHaveAttribute("data-world", WORLDS[1].id);
+  await page.mouse.click(360, y + height / 2);
+  await expect(phone.map).toHaveAttribute("data-world", WORLDS[2].id);
   await page.reload();
-  await expect(phone.map).toHaveAttribute("data-world", WORLDS[1].id);
+  await expect(phone.map).toHaveAttribute("data-world", WORLDS[2].id);
 });

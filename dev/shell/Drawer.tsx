@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
-import { TapAway } from "@/components/Overlay";
+import { TapSurface } from "@/components/TapSurface";
 import { SCRIM } from "@/theme";
 import { Pill, shellColors, shellText } from "./parts";
 
@@ -22,7 +22,7 @@ export function Drawer({ children }: { children: ReactNode }): ReactNode {
   }
   return (
     <View style={StyleSheet.absoluteFill}>
-      <TapAway onTap={() => setOpen(false)} style={styles.scrim} />
+      <TapSurface onTap={() => setOpen(false)} style={styles.scrim} />
       <ScrollView style={styles.drawer} contentContainerStyle={styles.content}>
         <Pill label="Back to the app" onPress={() => setOpen(false)} />
         {children}

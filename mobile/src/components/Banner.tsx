@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { size, space } from "@/theme";
 import type { IconName } from "@/worlds/types";
 import type { Action } from "./ActionButton";
@@ -17,6 +17,10 @@ interface BannerProps {
 }
 
 export function Banner({ icon, text, action, onDismiss }: BannerProps): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
   return (
     <Frame kind="notice" role="alert" aria-live="polite" style={styles.banner}>
       <Icon name={icon} />

@@ -20,8 +20,9 @@ export function Frame({ kind, children, ...view }: FrameProps): ReactNode {
       : world.frame(kind, size.width, size.height);
   }, [world, kind, size]);
 
+  // A phone drops a view that has no colour of its own, and touches would reach the map under it.
   return (
-    <View {...view} {...measuring}>
+    <View {...view} {...measuring} collapsable={false}>
       {size && (
         <Drawing
           markup={markup}

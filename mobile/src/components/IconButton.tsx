@@ -9,6 +9,7 @@ import { Touch } from "./Touch";
 interface IconButtonProps extends Required<Action> {
   /** Stands on its own, as over the map, and not inside another frame. */
   framed?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({ icon, framed, ...touch }: IconButtonProps): ReactNode {

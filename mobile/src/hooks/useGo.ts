@@ -1,6 +1,7 @@
 import type { Place } from "@elseway/shared";
 import { router } from "expo-router";
 import { useMemo } from "react";
+import { Keyboard } from "react-native";
 import type { Phase } from "@/lib/phase";
 import { usePhase } from "./usePhase";
 import { useRuntime } from "./useRuntime";
@@ -27,6 +28,7 @@ export function useGo(): Go {
       device.setState(({ openedPlaces }) => ({
         openedPlaces: { ...openedPlaces, [place.id]: place },
       }));
+      Keyboard.dismiss();
       router.navigate(`/${screen}/${place.id}`);
     };
     return {

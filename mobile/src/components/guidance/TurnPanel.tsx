@@ -35,7 +35,7 @@ export function TurnPanel(): ReactNode {
 
   return (
     <Frame kind="turn" testID="turn-card" style={styles.card}>
-      <Entrance key={`${step.lat},${step.lng}`} role="img" aria-label={step.instruction}>
+      <Entrance key={`${step.lat},${step.lng}`} accessible role="img" aria-label={step.instruction}>
         <ManeuverArrow step={step} variant="hero" size={narrow ? 72 : 92} />
       </Entrance>
       <View style={layout.fill}>

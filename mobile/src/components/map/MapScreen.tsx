@@ -8,6 +8,7 @@ import type { MapPadding } from "@/services/map/types";
 import { size, space } from "@/theme";
 import { Frame } from "../Frame";
 import { layout } from "../layout";
+import { outOfReach } from "../outOfReach";
 import { StorageBanner } from "../StorageBanner";
 import { MapCredit } from "./MapCredit";
 import { StatusVeil } from "./StatusVeil";
@@ -78,14 +79,14 @@ export function MapScreen({
         {banner}
         <StorageBanner />
       </View>
-      <View style={[layout.overlay, styles.corners, yielded]}>
-        <View style={[layout.overlay, layout.stack]}>
-          {corner}
-          <MapCredit />
-        </View>
-        <View style={[layout.overlay, styles.controls, height < 640 && !landscape && layout.row]}>
-          {controls}
-        </View>
+      <View style={[layout.overlay, layout.stack, yielded]}>
+        {corner}
+        <MapCredit />
+      </View>
+      <View
+        style={[layout.overlay, styles.controls, height < 640 && !landscape && layout.row, yielded]}
+      >
+        {controls}
       </View>
     </View>
   );
@@ -95,6 +96,7 @@ export function MapScreen({
       <WorldMap {...map} display="phone" active={focused} padding={padding} />
       <StatusVeil depth={map.guiding && !landscape ? 130 : 40} />
       <View
+        {...outOfReach(!focused)}
         style={[
           layout.overlay,
           styles.chrome,
@@ -130,7 +132,6 @@ const styles = StyleSheet.create({
   chrome: { flex: 1, flexDirection: "row", gap: space.md },
   column: { justifyContent: "space-between", gap: space.sm },
   overMap: { flex: 1, justifyContent: "space-between" },
-  corners: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
   controls: {
     position: "absolute",
     right: 0,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { useSelect } from "@/hooks/useRuntime";
 import { useInk } from "@/hooks/useWorld";
@@ -10,6 +10,7 @@ import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Label } from "../Label";
 import { layout } from "../layout";
+import { TapSurface } from "../TapSurface";
 
 const VOLUME_STEPS = 5;
 
@@ -39,7 +40,7 @@ export function SwitchRow({ setting, icon, title, detail }: SwitchRowProps): Rea
           </Label>
         )}
       </View>
-      <Pressable aria-hidden tabIndex={-1} onPress={toggle} style={StyleSheet.absoluteFill} />
+      <TapSurface onTap={toggle} />
       <Switch
         aria-label={title}
         value={on}
@@ -70,7 +71,7 @@ export function VolumeRow(): ReactNode {
         Volume
       </Label>
       <View style={styles.stepper}>
-        <IconButton icon="minus" label="Quieter" onPress={() => nudge(-1)} />
+        <IconButton repeats icon="minus" label="Quieter" onPress={() => nudge(-1)} />
         <View
           accessible
           role="img"
@@ -88,7 +89,7 @@ export function VolumeRow(): ReactNode {
             />
           ))}
         </View>
-        <IconButton icon="plus" label="Louder" onPress={() => nudge(1)} />
+        <IconButton repeats icon="plus" label="Louder" onPress={() => nudge(1)} />
       </View>
     </View>
   );

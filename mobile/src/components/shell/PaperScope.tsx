@@ -1,13 +1,8 @@
 import { useMemo, type ReactNode } from "react";
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  Portal,
-  ThemeProvider,
-  type MD3Theme,
-} from "react-native-paper";
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from "react-native-paper";
 import { useWorld } from "@/hooks/useWorld";
 import type { World } from "@/worlds/types";
+import { OverlayHost } from "./OverlayHost";
 
 function paperTheme({ statusBar, inks, cornerRadius }: World): MD3Theme {
   const base = statusBar === "light" ? MD3DarkTheme : MD3LightTheme;
@@ -32,7 +27,7 @@ export function PaperScope({ children }: { children: ReactNode }): ReactNode {
   const world = useWorld();
   return (
     <ThemeProvider theme={useMemo(() => paperTheme(world), [world])}>
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
     </ThemeProvider>
   );
 }

@@ -9,12 +9,12 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useSize } from "@/hooks/useSize";
 import { WorldContext } from "@/hooks/useWorld";
 import { motion, space } from "@/theme";
 import type { World } from "@/worlds/types";
 import { Frame } from "../Frame";
 import { Label } from "../Label";
+import { TapSurface } from "../TapSurface";
 import { WorldPicture } from "./WorldPicture";
 
 const CARD_WIDTH = 212;
@@ -29,10 +29,11 @@ interface CardProps {
   index: number;
   position: SharedValue<number>;
   pictureHeight: number;
+  onTap(): void;
 }
 
 /** Each card wears its own world, whichever one the app is in. */
-function WorldCard({ world, index, position, pictureHeight }: CardProps): ReactNode {
+function WorldCard({ world, index, position, pictureHeight, onTap }: CardProps): ReactNode {
   const placed = useAnimatedStyle(() => {
     const offset = index - position.get();
     return {
@@ -67,6 +68,7 @@ function WorldCard({ world, index, position, pictureHeight }: CardProps): ReactN
           </View>
         </Frame>
       </WorldContext>
+      <TapSurface onTap={onTap} />
     </Animated.View>
   );
 }
@@ -86,30 +88,28 @@ export function WorldCarousel({
   onChoose,
 }: WorldCarouselProps): ReactNode {
   const position = useSharedValue(chosenIndex);
-  const [size, measuring] = useSize();
-  const middle = (size?.width ?? 0) / 2;
+  /** A browser ends a drag with a click on the card that was dragged. */
+  const dragged = useSharedValue(false);
   const last = worlds.length - 1;
   useEffect(() => position.set(withSpring(chosenIndex, motion.settle)), [chosenIndex, position]);
 
-  function settleNear(target: number): void {
-    "worklet";
-    const index = clamp(Math.round(target), 0, last);
-    position.set(withSpring(index, motion.settle));
-    scheduleOnRN(onChoose, index);
-  }
-
   const pan = Gesture.Pan()
     .activeOffsetX([-8, 8])
+    .onBegin(() => dragged.set(false))
+    .onStart(() => dragged.set(true))
     .onChange(({ changeX }) =>
       position.set(clamp(position.get() - changeX / STRIDE, -0.3, last + 0.3)),
     )
-    .onEnd(({ velocityX }) => settleNear(position.get() - (velocityX * FLICK) / STRIDE));
-  const tap = Gesture.Tap().onEnd(({ x }) => settleNear(position.get() + (x - middle) / STRIDE));
+    .onEnd(({ velocityX }) => {
+      const index = clamp(Math.round(position.get() - (velocityX * FLICK) / STRIDE), 0, last);
+      position.set(withSpring(index, motion.settle));
+      scheduleOnRN(onChoose, index);
+    });
   const height = pictureHeight + CAPTION_HEIGHT + 2 * (CARD_PADDING + space.sm);
 
   return (
-    <View aria-hidden testID="world-carousel" {...measuring} style={styles.window}>
-      <GestureDetector gesture={Gesture.Exclusive(pan, tap)}>
+    <View aria-hidden testID="world-carousel" style={styles.window}>
+      <GestureDetector gesture={pan}>
         <View collapsable={false} style={[styles.track, { height }]}>
           {worlds.map((world, index) => (
             <WorldCard
@@ -118,6 +118,7 @@ export function WorldCarousel({
               index={index}
               position={position}
               pictureHeight={pictureHeight}
+              onTap={() => !dragged.get() && onChoose(index)}
             />
           ))}
         </View>
@@ -129,7 +130,7 @@ export function WorldCarousel({
 const styles = StyleSheet.create({
   window: { overflow: "hidden" },
   track: { alignItems: "center", justifyContent: "center" },
-  slot: { position: "absolute", width: CARD_WIDTH, pointerEvents: "none" },
+  slot: { position: "absolute", width: CARD_WIDTH },
   card: { padding: CARD_PADDING },
   caption: { height: CAPTION_HEIGHT, justifyContent: "center" },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useBackButton } from "@/hooks/useBackButton";
 import { OFFERED_WORLDS, useChooseWorld } from "@/hooks/useChooseWorld";
 import { useGo } from "@/hooks/useGo";
 import { useViewport } from "@/hooks/useViewport";
@@ -13,7 +14,7 @@ import { Frame } from "../Frame";
 import { Icon } from "../Icon";
 import { layout } from "../layout";
 import { MapCredit } from "../map/MapCredit";
-import { TapAway } from "../Overlay";
+import { TapSurface } from "../TapSurface";
 import { Touch } from "../Touch";
 import { WorldCarousel } from "./WorldCarousel";
 
@@ -43,10 +44,11 @@ export function WorldPicker(): ReactNode {
   const { back } = useGo();
   const { height, insets, landscape } = useViewport();
   const safe = { paddingBottom: Math.max(insets.bottom, space.lg), paddingLeft: insets.left };
+  useBackButton(true, back);
 
   return (
-    <View style={styles.screen}>
-      <TapAway onTap={back} />
+    <View onAccessibilityEscape={back} collapsable={false} style={styles.screen}>
+      <TapSurface onTap={back} />
       <Entrance style={[safe, landscape && styles.sideBySide]}>
         <View style={landscape && layout.fill}>
           <WorldCarousel
