@@ -7,7 +7,12 @@ import type { Simulator } from "../simulator";
 import { ControlGroup, Pill, PillRow, shellText } from "./parts";
 
 const MULTIPLIERS = [1, 2, 4, 16];
-const PERMISSIONS = { always: "Always", "while-in-use": "In use", denied: "Denied" } as const;
+const PERMISSIONS = {
+  always: "Always",
+  "while-in-use": "In use",
+  denied: "Denied",
+  unasked: "Never asked",
+} as const;
 
 interface SimulatorProps {
   rig: Rig;

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { usePhase } from "@/hooks/usePhase";
 import { useWorld } from "@/hooks/useWorld";
 
@@ -21,10 +21,12 @@ const BROWSING = [
 
 /**
  * The phase decides which screens exist, for deep links too. When it changes, as when a trip starts
- * in the car, the stack drops the screens that are gone and opens the first one left.
+ * in the car, the stack drops its screens and opens the new phase's first one.
  */
 export default function RootLayout(): ReactNode {
   const phase = usePhase();
+  // False for one render after a change, which also drops the screens that two phases share.
+  const steady = useDeferredValue(phase) === phase;
   const { statusBar, inks } = useWorld();
   return (
     <>
@@ -46,7 +48,7 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={phase === "finished"}>
           <Stack.Screen name="summary" options={{ animation: "fade" }} />
         </Stack.Protected>
-        <Stack.Protected guard={phase === "browsing" || phase === "guiding"}>
+        <Stack.Protected guard={steady && (phase === "browsing" || phase === "guiding")}>
           <Stack.Screen
             name="worlds"
             options={{
@@ -56,7 +58,7 @@ export default function RootLayout(): ReactNode {
             }}
           />
         </Stack.Protected>
-        <Stack.Protected guard={phase !== "finished"}>
+        <Stack.Protected guard={steady && phase !== "finished"}>
           <Stack.Screen name="settings" />
           <Stack.Screen name="licences" />
         </Stack.Protected>

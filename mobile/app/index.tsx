@@ -9,9 +9,19 @@ import { LocationBanner } from "@/components/map/LocationBanner";
 import { MapScreen } from "@/components/map/MapScreen";
 import { useGo } from "@/hooks/useGo";
 import { useHomeCamera } from "@/hooks/useHomeCamera";
+import { useRuntime } from "@/hooks/useRuntime";
+import { locationNeed } from "@/lib/locationNeed";
 
 export default function HomeScreen(): ReactNode {
   const { camera, missedRegion, hold, follow } = useHomeCamera();
+  const { position, stores } = useRuntime();
+
+  function showPosition(): void {
+    const { fix, locationAccess } = stores.device.getState();
+    if (!fix && locationNeed(locationAccess)) void position.repair("while-in-use");
+    follow();
+  }
+
   return (
     <MapScreen
       map={{ camera, onPressPlace: useGo().toPlace, onUserMove: () => hold({ kind: "free" }) }}
@@ -43,7 +53,7 @@ export default function HomeScreen(): ReactNode {
             label="Worlds"
             onPress={() => router.navigate("/worlds")}
           />
-          <IconButton framed icon="locate" label="Show my position" onPress={follow} />
+          <IconButton framed icon="locate" label="Show my position" onPress={showPosition} />
         </>
       }
     >

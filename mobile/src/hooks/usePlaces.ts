@@ -20,6 +20,9 @@ export function usePlace(id: string | undefined): Place | undefined {
   return opened ?? stored;
 }
 
-export function usePlaceCamera(center: Place): MapCamera {
-  return useMemo(() => ({ kind: "point", center, zoom: PLACE_ZOOM }), [center]);
+export function usePlaceCamera(center: Place | undefined): MapCamera {
+  return useMemo(
+    () => (center ? { kind: "point", center, zoom: PLACE_ZOOM } : { kind: "free" }),
+    [center],
+  );
 }

@@ -4,7 +4,11 @@ import { useIsFocused } from "expo-router";
 import { useMemo, useState } from "react";
 import { ApiError } from "@/lib/apiError";
 import { avoidanceWarning, keepChoice, ROUTE_REFRESH_MS } from "@/lib/routeChoice";
+import { usePosition } from "./usePosition";
 import { useRuntime, useSelect } from "./useRuntime";
+
+/** Routes are found again after a move this long, as when a fresh fix replaces an old one. */
+const STALE_AFTER_METERS = 500;
 
 export interface RoutePreview {
   hasFix: boolean;
@@ -24,6 +28,7 @@ export function useRoutePreview(destination: Place, mode: TravelMode): RoutePrev
     avoidTolls,
     avoidHighways,
   }));
+  const origin = usePosition(STALE_AFTER_METERS);
   const focused = useIsFocused();
   const [choice, setChoice] = useState<{ mode: TravelMode; route: RouteOption } | null>(null);
 
@@ -31,8 +36,9 @@ export function useRoutePreview(destination: Place, mode: TravelMode): RoutePrev
     data: routes,
     error,
     refetch,
-  } = useQuery({
-    queryKey: ["routes", destination.id, mode, avoid],
+  } = useQuery<RouteOption[]>({
+    queryKey: ["routes", mode, destination.id, avoid, origin],
+    placeholderData: (before, asked) => (asked?.queryKey[1] === mode ? before : undefined),
     queryFn({ signal }) {
       const { fix } = stores.device.getState();
       if (!fix) throw new ApiError("unreachable");

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import path from "node:path";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Keyboard, Platform } from "react-native";
 import { createRuntime } from "@/services/runtime";
 import { WORLDS } from "@/worlds/catalogue";
 import { createFakeServices, START_MS, SUBSCRIBED } from "../../../test/fakeServices";
@@ -13,6 +13,8 @@ jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,
 }));
+// Reanimated's own mock lacks this hook.
+jest.requireActual("react-native-reanimated/mock").useReducedMotion = () => true;
 
 const route = routeThrough("0,0 0,2000 600,2000");
 const library = aPlace(at([600, 2000]));
@@ -112,4 +114,90 @@ it("asks before ending a trip, on Android's back button too", async () => {
   expect(stores.guidance.getState().trip).not.toBeNull();
   fireEvent.press(await screen.findByLabelText("End trip"));
   expect(await screen.findByText("Ended early")).toBeOnTheScreen();
+});
+
+it("counts a double tap once, wherever its second half lands, but each tap of a stepper", async () => {
+  const tap = (label, timestamp, pageY = 700) =>
+    fireEvent.press(screen.getByLabelText(label), { nativeEvent: { pageX: 90, pageY, timestamp } });
+  const { stores } = await open(`/routes/${library.id}`, ({ stores }) =>
+    stores.settings.getState().change({ safetyAcknowledged: true }),
+  );
+  tap("Start", 1000);
+  tap("Mute", 1150);
+  expect(stores.guidance.getState().muted).toBe(false);
+  tap("Mute", 1400);
+  expect(stores.guidance.getState().muted).toBe(true);
+  tap("Settings", 1500, 600);
+  tap("Quieter", 2000);
+  tap("Quieter", 2100);
+  await act(async () => {});
+  expect(stores.settings.getState().volume).toBe(0.6);
+});
+
+it("keeps screen readers and the keyboard away while a dialog is open", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await open("/edit/work");
+  fireEvent.press(screen.getByLabelText("Delete"));
+  const cancel = await screen.findByLabelText("Cancel");
+  expect(screen.queryByLabelText("Save")).toBeNull();
+  expect(dismiss).toHaveBeenCalled();
+  fireEvent.press(cancel);
+  expect(await screen.findByLabelText("Save")).toBeOnTheScreen();
+});
+
+it("gives each card a native view, so that a touch on it can't reach the map", async () => {
+  await open("/", startTrip);
+  expect(screen.getByTestId("turn-card")).toHaveProp("collapsable", false);
+});
+
+it.each(["/settings", "/licences"])("leaves %s for a trip that starts in the car", async (url) => {
+  const runtime = await open(url);
+  await act(async () => startTrip(runtime));
+  expect(screen.getByText("Turn right")).toBeOnTheScreen();
+});
+
+it("shows the paywall after a trip that outlasted the plan, and the map after Restore in Settings", async () => {
+  const { services, subscription, guidance } = await open("/", startTrip);
+  services.billing.entitlement = { ...SUBSCRIBED, active: false };
+  await act(subscription.refresh);
+  expect(screen.getByText("Turn right")).toBeOnTheScreen();
+  await act(async () => guidance.end());
+  expect(await screen.findByLabelText("Subscribe")).toBeOnTheScreen();
+
+  services.billing.entitlement = SUBSCRIBED;
+  fireEvent.press(screen.getByLabelText("Settings"));
+  fireEvent.press(screen.getByLabelText("Restore"));
+  expect(await screen.findByText("Set Home")).toBeOnTheScreen();
+});
+
+it("finds routes again when the position turns out to be far from the last fix", async () => {
+  const { api, location } = (await open(`/routes/${library.id}`)).services;
+  for (const north of [100, 900]) {
+    await act(async () => location.emit(fixAt(north, north)));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+  expect(api.routeRequests.map(({ origin }) => origin.lat)).toEqual([
+    at([0, 0]).lat,
+    at([0, 900]).lat,
+  ]);
+});
+
+it("goes from the World Picker to the summary when the trip is over", async () => {
+  const { guidance } = await open("/", startTrip);
+  fireEvent.press(screen.getByLabelText("Worlds"));
+  await act(async () => guidance.end());
+  expect(screen.getByText("Ended early")).toBeOnTheScreen();
+});
+
+it("asks for location when Show my position has none to show", async () => {
+  const { location } = (await open("/")).services;
+  fireEvent.press(screen.getByLabelText("Show my position"));
+  await act(async () => location.changeAccess({ permission: "unasked" }));
+  await act(async () => fireEvent.press(screen.getByLabelText("Show my position")));
+  expect([location.accessRequests, location.settingsOpened]).toEqual([["while-in-use"], 0]);
+});
+
+it("reopens a trip whose place could not be read", async () => {
+  await open(`/trip/${pastTrip.id}`, ({ stores }) => stores.places.setState({ places: [] }));
+  expect(screen.getByText("+12")).toBeOnTheScreen();
 });

@@ -61,26 +61,31 @@ function RouteChoices({
 export function RoutePlanner({ destination }: { destination: Place }): ReactNode {
   const lastMode = useSelect("trips", ({ trips }) => trips.at(-1)?.mode);
   const [mode, setMode] = useState<TravelMode>(lastMode ?? "drive");
-  /** Once the user has moved the map, a refresh of that mode's routes leaves it alone. */
-  const [movedIn, setMovedIn] = useState<TravelMode | null>(null);
+  /** Once the user has moved the map, a refresh of the routes leaves it alone. */
+  const [moved, setMoved] = useState(false);
   const preview = useRoutePreview(destination, mode);
   const { chosen } = preview;
 
   const atDestination = usePlaceCamera(destination);
   const { camera: fitted = atDestination, routes } = usePreviewScene({ ...preview, destination });
 
+  function changeMode(next: TravelMode): void {
+    setMode(next);
+    setMoved(false);
+  }
+
   return (
     <MapScreen
       map={{
-        camera: movedIn === mode ? FREE : fitted,
+        camera: moved ? FREE : fitted,
         routes,
         destination,
         onPressRoute: preview.choose,
-        onUserMove: () => setMovedIn(mode),
+        onUserMove: () => setMoved(true),
       }}
       top={<TitleBar title={destination.name} variant="headline" />}
     >
-      <Segments label="Travel mode" options={MODES} value={mode} onChange={setMode} />
+      <Segments label="Travel mode" options={MODES} value={mode} onChange={changeMode} />
       <PanelScroll>
         <RouteChoices {...preview} />
       </PanelScroll>

@@ -1,6 +1,11 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  useAnimatedReaction,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useSelect } from "@/hooks/useRuntime";
 import { useWorldSound } from "@/hooks/useWorldSound";

@@ -54,12 +54,9 @@ function LastLegBanner(): ReactNode {
   return <Banner icon="walk" text={`Your destination is ${way} of the road.`} />;
 }
 
-function Summary({
-  trip,
-  place,
-  fresh,
-  onDone,
-}: SummaryProps & { trip: Trip; place: Place }): ReactNode {
+/** A trip keeps its figures and its reward even if its place could not be read. */
+function Summary({ trip, fresh, onDone }: SummaryProps & { trip: Trip }): ReactNode {
+  const place = usePlace(trip.destPlaceId);
   const { clockText } = useRuntime();
   const startMs = Date.parse(trip.startedAt);
   const endMs = Date.parse(trip.endedAt ?? trip.startedAt);
@@ -74,7 +71,7 @@ function Summary({
           {TRIP_STATE_LABELS[trip.state]}
         </Label>
         <Label variant="headline" numberOfLines={2}>
-          {place.name}
+          {place?.name}
         </Label>
       </View>
     </Frame>
@@ -96,7 +93,7 @@ function Summary({
         </Entrance>
       </PanelScroll>
       <Entrance order={2} style={layout.row}>
-        <SaveDestination place={place} />
+        {place && <SaveDestination place={place} />}
         <ActionButton kind="primary" label="Done" onPress={onDone} style={layout.fill} />
       </Entrance>
     </MapScreen>
@@ -109,9 +106,8 @@ export function TripSummary({
   ...summary
 }: SummaryProps & { tripId: string | null }): ReactNode {
   const trip = useSelect("trips", ({ trips }) => trips.find(({ id }) => id === tripId));
-  const place = usePlace(trip?.destPlaceId);
-  if (!trip || !place) return <Missing what="trip" onBack={summary.onDone} />;
-  return <Summary trip={trip} place={place} {...summary} />;
+  if (!trip) return <Missing what="trip" onBack={summary.onDone} />;
+  return <Summary trip={trip} {...summary} />;
 }
 
 const styles = StyleSheet.create({
