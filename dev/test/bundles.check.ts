@@ -11,12 +11,12 @@ const MAX_LIBRARY_ASSET_BYTES = 50_000;
 
 const megabytes = (bytes) => `${(bytes / 1e6).toFixed(2)} MB`;
 
-async function exportBundles(workspace, settings) {
+async function exportBundles(workspace, settings, ...flags) {
   const folder = scratchFolder();
   const platforms = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   // Hermes has no compiler for Linux on Arm.
   const options = ["--no-bytecode", "--source-maps", "--dump-assetmap", "--output-dir", folder];
-  await expo(path.join(ROOT, workspace), ["export", ...platforms, ...options], settings);
+  await expo(path.join(ROOT, workspace), ["export", ...platforms, ...options, ...flags], settings);
 
   const readJson = (file) => JSON.parse(readFileSync(path.join(folder, file), "utf8"));
   const bytesOf = (file) => statSync(path.join(folder, file)).size;
@@ -77,7 +77,7 @@ test("the production bundles hold the app and nothing else", async (t) => {
 });
 
 test("the dev entry bundles for both phones, with the real GPS, audio and car", async () => {
-  for (const bundle of await exportBundles("dev")) {
+  for (const bundle of await exportBundles("dev", {}, "--no-minify")) {
     assert.ok(bundle.sources.includes("dev/index.tsx"));
     assertHasRealAdapters(bundle);
   }
