@@ -18,7 +18,7 @@ import { MAX_SNAP_METERS, routeQuery, type Attempt, type Avoidable } from "./que
 import { describeCourse, roadsByLength } from "./routeOption";
 
 /** In a straight line. A search cannot be stopped once begun, so its size is bounded instead. */
-export const MAX_TRIP_KM: Record<TravelMode, number> = { drive: 1500, cycle: 200, walk: 60 };
+const MAX_TRIP_KM: Record<TravelMode, number> = { drive: 1500, cycle: 200, walk: 60 };
 
 /** Someone with no heading who is further than this from a motorway is beside it, not on it. */
 const ON_ROAD_METERS = 12;

@@ -18,6 +18,7 @@ const SIDESTEP_METERS = 8;
 /** A new name is worth a prompt only if the traveller will be on that road for a while. */
 const LONG_STRETCH_METERS: Record<TravelMode, number> = { drive: 3000, cycle: 1500, walk: 600 };
 const LINK_ROAD_METERS = 400;
+const MAX_SLIP_ROAD_METERS = 2000;
 
 function extended(move: Move, by: Move): Move {
   return { ...move, meters: move.meters + by.meters, seconds: move.seconds + by.seconds };
@@ -28,6 +29,18 @@ function joined(first: Move, last: Move): Move {
   const { road, way, signpost } = last;
   const dismounts = first.dismounts || last.dismounts;
   return { ...extended(first, last), road, way, signpost, dismounts };
+}
+
+/** Slip roads often carry the number of the motorway that they leave, which is not where they go. */
+function unnameSlipRoads(moves: readonly Move[]): Move[] {
+  let isLeaving = false;
+  return moves.map((move) => {
+    const { action, road, fromRoad, meters, signpost } = move;
+    const exits = action === "off-ramp" || signpost.exitNumber !== undefined;
+    const followsSlipRoad = isLeaving && (action === "turn" || action === "fork");
+    isLeaving = (exits || followsSlipRoad) && road === fromRoad && meters <= MAX_SLIP_ROAD_METERS;
+    return isLeaving ? { ...move, road: "" } : move;
+  });
 }
 
 function joinRoundabouts(moves: readonly Move[], line: Line): Move[] {
@@ -116,6 +129,6 @@ function pointOnward(move: Move, next: Move | undefined): Move {
 }
 
 export function simplifyMoves(moves: readonly Move[], line: Line, mode: TravelMode): Move[] {
-  const kept = dropNoise(joinJogs(joinRoundabouts(moves, line), line, mode), mode);
+  const kept = dropNoise(joinJogs(joinRoundabouts(unnameSlipRoads(moves), line), line, mode), mode);
   return kept.map((move, index) => pointOnward(move, kept[index + 1]));
 }

@@ -54,6 +54,24 @@ const said = (...route) =>
   stepsFor(...route).map((step) => `${step.maneuver}: ${step.instruction}`);
 
 describe("a driver's instructions", () => {
+  it("never call a slip road by the number of the motorway that it leaves", () => {
+    const steps = stepsFor([
+      ["merge:slight right", 0, 5000, { ref: "M4" }],
+      ["off ramp:slight right", 20, 400, { ref: "M4", exits: "28", destinations: "Risca" }],
+      ["continue:slight left", 340, 80, { ref: "M4" }],
+      ["turn:right", 70, 300, MILL_LANE],
+    ]);
+    assert.deepEqual(
+      steps.map(({ instruction, streetName }) => [instruction, streetName]),
+      [
+        ["Merge onto the M4", "M4"],
+        ["Take exit 28 toward Risca", ""],
+        ["Bear left toward Mill Lane", ""],
+        ["Turn right onto Mill Lane", "Mill Lane"],
+      ],
+    );
+  });
+
   const cases = [
     [
       "turn:left",
