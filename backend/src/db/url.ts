@@ -4,9 +4,9 @@ import { userInfo } from "node:os";
  * The local server, as the current user. Linux packages let that user in only over their socket;
  * Homebrew and Postgres.app trust localhost. `PGHOST` and `PGPORT` apply as they do for psql.
  */
-export function defaultDatabaseUrl(name = "elseway"): string {
+function defaultDatabaseUrl(): string {
   const usualHost = process.platform === "linux" ? "/var/run/postgresql" : "localhost";
-  const parts = [userInfo().username, process.env.PGHOST || usualHost, name];
+  const parts = [userInfo().username, process.env.PGHOST || usualHost, "elseway"];
   const [user, host, database] = parts.map(encodeURIComponent);
   return `postgresql://${user}@${host}/${database}`;
 }

@@ -26,6 +26,11 @@ interface Choice {
   places: number;
 }
 
+interface Term extends Choice {
+  field: Field;
+}
+
+const EVERY_FIELD = Object.keys(FIELDS) as Field[];
 /** One or two characters, unless they are the likes of "N1" or "M4". */
 const BARELY_BEGUN = /^(?![a-z]\d).{1,2}$/;
 const MAX_PLACES_WEIGHED = 900;
@@ -36,23 +41,34 @@ const INDEX_ENTRIES_PER_ROW = 25;
 /** How much of a word must be typed before it counts as the start of one in each field. */
 export const MIN_PREFIX: Record<Field, number> = { name: 1, address: 1, kind: 3, number: Infinity };
 
-function choiceOf(words: QueryWord[], fields: Field[], vocabulary: Vocabulary): Choice {
-  const terms = new Map<string, number>();
-  for (const { typed, meanings, isUnfinished } of words) {
-    for (const field of fields) {
-      const mark = FIELDS[field];
-      const asPrefix = isUnfinished && typed.length >= MIN_PREFIX[field];
-      if (asPrefix) terms.set(`${mark}${typed}:*`, vocabulary.placesWithPrefix(mark + typed));
-      for (const word of meanings.keys()) {
-        if (asPrefix && word.startsWith(typed)) continue;
-        terms.set(mark + word, vocabulary.placesWith(mark + word));
-      }
+/** The region's terms that a typed word can stand for. */
+function termsOf({ typed, meanings, isUnfinished }: QueryWord, vocabulary: Vocabulary): Term[] {
+  const terms: Term[] = [];
+  for (const field of EVERY_FIELD) {
+    const mark = FIELDS[field];
+    const asPrefix = isUnfinished && typed.length >= MIN_PREFIX[field];
+    if (asPrefix) {
+      terms.push({
+        field,
+        query: `${mark}${typed}:*`,
+        places: vocabulary.placesWithPrefix(mark + typed),
+      });
+    }
+    for (const word of meanings.keys()) {
+      if (asPrefix && word.startsWith(typed)) continue;
+      terms.push({ field, query: mark + word, places: vocabulary.placesWith(mark + word) });
     }
   }
-  const present = [...terms].filter(([, places]) => places > 0);
+  return terms.filter(({ places }) => places > 0);
+}
+
+function choiceOf(terms: Term[], fields: Field[]): Choice {
+  const distinct = new Map(
+    terms.filter(({ field }) => fields.includes(field)).map(({ query, places }) => [query, places]),
+  );
   return {
-    query: `(${present.map(([term]) => term).join("|")})`,
-    places: present.reduce((sum, [, places]) => sum + places, 0),
+    query: `(${[...distinct.keys()].join("|")})`,
+    places: [...distinct.values()].reduce((sum, places) => sum + places, 0),
   };
 }
 
@@ -64,15 +80,16 @@ function allOf(choices: Choice[]): string {
 export function planFor(reading: Reading, vocabulary: Vocabulary): Plan | undefined {
   const needed = reading.words.filter((word) => !word.isOptional);
   const subjectFields: Field[] = reading.wantsStreet ? ["name"] : ["name", "kind", "number"];
-  const each = needed.map((word) => choiceOf([word], [...subjectFields, "address"], vocabulary));
+  const termsByWord = needed.map((word) => termsOf(word, vocabulary));
+  const each = termsByWord.map((terms) => choiceOf(terms, [...subjectFields, "address"]));
   // Some word must say what the place is, or a town's name would find everything in the town.
-  const subject = choiceOf(needed, subjectFields, vocabulary);
+  const subject = choiceOf(termsByWord.flat(), subjectFields);
   const choices = needed.length > 1 ? [...each, subject] : [subject];
   const fewest = Math.min(...choices.map(({ places }) => places));
   if (fewest === 0) return undefined;
 
-  const inName = needed.map((word) => choiceOf([word], ["name"], vocabulary));
-  const kind = choiceOf(needed, ["kind"], vocabulary);
+  const inName = termsByWord.map((terms) => choiceOf(terms, ["name"]));
+  const kind = choiceOf(termsByWord.flat(), ["kind"]);
   const length = nameLengthTerm(needed.map(({ typed }) => typed));
   return {
     reading,

@@ -31,8 +31,8 @@ export const MANEUVERS = [
 ] as const;
 
 export const travelModeSchema = z.enum(TRAVEL_MODES);
-export const unitsSchema = z.enum(["km", "mi"]);
-export const drivingSideSchema = z.enum(["left", "right"]);
+const unitsSchema = z.enum(["km", "mi"]);
+const drivingSideSchema = z.enum(["left", "right"]);
 
 const pointIndex = z.int().nonnegative();
 

@@ -109,7 +109,7 @@ export async function loadPlaces(
       const terms = [...words, cell, ...names.map(nameLengthTerm)];
       if (entry.rank <= LANDMARK_RANK) terms.push(LANDMARK_TERM);
       const shown = shownColumns(entry, numberFirst);
-      loader.add(places, { ...shown, terms: terms.join(" "), searchNames: phrases.join("|") });
+      loader.add(places, { terms: terms.join(" "), searchNames: phrases.join("|"), ...shown });
 
       const { number = "" } = entry.address;
       if (entry.type === "address" && number.length <= MAX_DRAWN_NUMBER_LENGTH) {

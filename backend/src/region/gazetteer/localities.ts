@@ -42,9 +42,9 @@ export function localityOf(feature: Feature, name: string): Locality | undefined
   if (!kind) return undefined;
   const population = parseInt(tags.population?.replace(/[\s,.]/g, "") ?? "") || 0;
   return {
+    type: "locality",
     ...kind,
     reachMeters: kind.reachMeters * Math.max(1, Math.cbrt(population / USUAL_CITY_POPULATION)),
-    type: "locality",
     providerId: providerIdOf(feature),
     name,
     otherNames: otherNamesOf(tags),

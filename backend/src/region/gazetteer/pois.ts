@@ -46,8 +46,8 @@ export function poiOf(feature: Feature, mappedName: string | undefined): Poi | u
     ownName && kind.category === "grocery" ? [ownName.replace(BRANCH_FORMAT, "")] : [];
   const reachMeters = STOP_KIND.test(kind.kind) ? STOP_REACH_METERS : REACH_METERS;
   return {
-    ...kind,
     type: "poi",
+    ...kind,
     providerId: providerIdOf(feature),
     name: ownName ?? kind.kind,
     isUnnamed: !ownName,

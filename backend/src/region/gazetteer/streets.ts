@@ -38,7 +38,7 @@ const MAX_METERS_TO_STREET = 1000;
 export function streetWayOf({ id, tags, lines }: Feature): StreetWay | undefined {
   if (!tags.highway || lines.length === 0) return undefined;
   // A square is not drawn as a road, but it is a street to whoever lives on it.
-  const road = roadStyleOf({ ...tags, area: undefined });
+  const road = roadStyleOf(tags.area ? { ...tags, area: undefined } : tags);
   const kind = road && KINDS[road.class];
   const isNumbered = road?.class === "motorway" || road?.class === "major";
   const refs = (isNumbered && !road.link && tidy(tags.ref)?.split(";").filter(Boolean)) || [];
@@ -46,7 +46,8 @@ export function streetWayOf({ id, tags, lines }: Feature): StreetWay | undefined
   const name = ownName ?? refs[0];
   if (!kind || !name) return undefined;
   return {
-    ...kind,
+    kind: kind.kind,
+    rank: kind.rank,
     id,
     name,
     otherNames: [...otherNamesOf(tags), ...refs],

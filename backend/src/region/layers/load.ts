@@ -28,7 +28,7 @@ function loadLine(loader: RowLoader, { tags }: Feature, line: Feature["lines"][n
   const road = classify.roadStyleOf(tags);
   if (road) {
     const geom = lineEwkb(tags.oneway === "-1" ? line.toReversed() : line);
-    loader.add(roads, { ...road, geom });
+    loader.add(roads, { geom, ...road });
     const name = nameOf(tags);
     if (name && classify.isStreet(road) && !road.link) {
       const label = labelOf(name, tags);
