@@ -99,7 +99,7 @@ export async function judgeTrip(setup: TripSetup): Promise<Verdict> {
   }
   phone.close();
 
-  const arrivals = spoken.filter((text) => text.startsWith("You have arrived")).length;
+  const arrivals = spoken.filter((text) => /you have arrived/i.test(text)).length;
   const reroutings = spoken.filter((text) => text === REROUTING_TEXT).length;
   const faults = listener.tally.unspoken.map((step) => `not spoken: ${step}`);
   if (arrivals !== 1) faults.push(`${arrivals} arrivals`);

@@ -1,5 +1,6 @@
 import { bearingBetween, metersBetween, rulerAt, toLngLat, type LatLng } from "@elseway/shared";
-import type { Course } from "./course";
+import { stepAhead, type Course } from "./course";
+import type { Arrival } from "./events";
 import { pointAt } from "./line";
 import { secondsStopped, type Motion } from "./motion";
 import { reachOf } from "./position";
@@ -11,6 +12,8 @@ const LAST_STRETCH_METERS = 200;
 const SET_OUT_METERS = 100;
 const JOINED_FIXES_SECONDS = 10;
 const ARRIVING_STOP_SECONDS = 20;
+/** With more of the route left than this, the user has arrived by some other way. */
+const LAST_TURNS_METERS = 60;
 
 /** A loop can end where it starts, so its end counts only once the user has gone somewhere. */
 export function hasSetOut({ line }: Course, coveredMeters: number): boolean {
@@ -38,7 +41,8 @@ export function isArriving(
   previous: Motion | null,
   motion: Motion,
 ): boolean {
-  const from = previous && motion.gapSeconds <= JOINED_FIXES_SECONDS ? previous : motion;
+  const isJoined = !motion.hasLeapt && motion.gapSeconds <= JOINED_FIXES_SECONDS;
+  const from = previous && isJoined ? previous : motion;
   if (metersToDestination(course, from, motion) > ARRIVAL_METERS) return false;
   if (track.status !== "on" || secondsStopped(motion) >= ARRIVING_STOP_SECONDS) return true;
 
@@ -51,10 +55,20 @@ export function isArriving(
 }
 
 /** The way on to a pin that the road doesn't reach, or null if the user is already at it. */
-export function lastLegOf({ line, pin }: Course, user: LatLng): LastLeg | null {
+function lastLegOf({ line, pin }: Course, user: LatLng): LastLeg | null {
   const from = pointAt(line, line.lengthMeters);
   const meters = metersBetween(from, pin);
   const isAtPin = metersBetween(user, pin) < metersBetween(user, from);
   if (isAtPin || meters <= ARRIVAL_METERS) return null;
   return { from, meters, bearing: bearingBetween(from, pin) };
+}
+
+export function arrivalOf(course: Course, { fit, position }: Track, user: LatLng): Arrival {
+  const { route, line } = course;
+  const isOnLastTurns =
+    fit !== "none" && line.lengthMeters - position.alongMeters <= LAST_TURNS_METERS;
+  return {
+    stepsLeft: isOnLastTurns ? route.steps.slice(stepAhead(course, position.alongMeters)) : [],
+    lastLeg: lastLegOf(course, user),
+  };
 }

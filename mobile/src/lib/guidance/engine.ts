@@ -1,11 +1,12 @@
 import type { ApiFailure } from "../apiError";
 import type { Fix } from "../fix";
-import { hasSetOut, isArriving, lastLegOf, limitBeforeSettingOut } from "./arrival";
+import { arrivalOf, hasSetOut, isArriving, limitBeforeSettingOut } from "./arrival";
+import { afterGap } from "./cadence";
 import { paceFor } from "./camera";
 import { stepOnCard, type Course } from "./course";
 import type { GuidanceEvent } from "./events";
 import { admit, secondsBetween } from "./fixGate";
-import { readMotion, type Motion } from "./motion";
+import { readMotion, steadied, type Motion } from "./motion";
 import { afterArrival, afterJump, count, metersSinceMark, type Odometer } from "./odometer";
 import { positionAt } from "./position";
 import { departurePrompt, duePrompt } from "./prompts";
@@ -13,6 +14,7 @@ import { askIfAllowed, settleRequest, watchEpisode } from "./reroute";
 import { isGood } from "./rules";
 import { initialState, type EngineState, type Transition } from "./state";
 import { follow, trackFrom, type Track } from "./track";
+import { freshVoice } from "./voice";
 
 /**
  * The guidance engine: pure steps from a state and an input to a state and events. All time in it
@@ -33,7 +35,8 @@ export function begin(course: Course, startMs: number): Transition {
 
 /** A move that is not counted yet is enough, or a gap just after Start would shut off the end. */
 function isUnderWay(course: Course, odometer: Odometer, motion: Motion): boolean {
-  return hasSetOut(course, odometer.meters + metersSinceMark(odometer, motion));
+  const uncountedMeters = motion.hasLeapt ? 0 : metersSinceMark(odometer, motion);
+  return hasSetOut(course, odometer.meters + uncountedMeters);
 }
 
 function locate({ course, odometer, track }: EngineState, motion: Motion, mayLeap: boolean): Track {
@@ -59,7 +62,7 @@ function observe(before: EngineState, fix: Fix, { online }: Conditions): Transit
     const final = afterArrival(odometer, course.line.lengthMeters, motion);
     return {
       state: { ...before, motion, track, odometer: final, arrived: true },
-      events: [{ kind: "arrived", lastLeg: lastLegOf(course, motion) }],
+      events: [{ kind: "arrived", arrival: arrivalOf(course, track, motion) }],
     };
   }
 
@@ -70,7 +73,7 @@ function observe(before: EngineState, fix: Fix, { online }: Conditions): Transit
   const state = {
     ...before,
     motion,
-    trusted: keepsTrust ? trusted : motion,
+    trusted: keepsTrust ? trusted : steadied(trusted, motion),
     track,
     odometer,
     reroute,
@@ -86,9 +89,10 @@ function respond(state: EngineState, { online }: Conditions, isFresh: boolean): 
   if (!motion || !trusted) return { state, events: [] };
 
   const wantsRoute = online && track.status !== "on";
-  const latest = { timeMs: motion.timeMs, isFresh };
-  const { reroute, events } = askIfAllowed(state.reroute, wantsRoute, trusted, latest);
-  const due = duePrompt(state.voice, course, track, motion);
+  const { timeMs, speedMps } = motion;
+  const { reroute, events } = askIfAllowed(state.reroute, wantsRoute, trusted, { timeMs, isFresh });
+  const travel = { timeMs, speedMps, intervalSeconds: state.cadence.intervalSeconds };
+  const due = duePrompt(state.voice, course, track, travel);
   return {
     state: { ...state, reroute, voice: due?.voice ?? state.voice },
     events: due ? [...events, { kind: "prompt", prompt: due.prompt }] : events,
@@ -120,14 +124,20 @@ export function advance(
     }
   }
 
+  const isFresh = state.motion !== before.motion;
+  if (isFresh && before.motion && state.motion) {
+    const cadence = afterGap(state.cadence, secondsBetween(before.motion, state.motion));
+    state = { ...state, cadence };
+  }
+
   // What must be said or asked comes first, so that nothing less urgent holds it up.
-  const response = respond(state, conditions, state.motion !== before.motion);
+  const response = respond(state, conditions, isFresh);
   return { state: response.state, events: [...response.events, ...events] };
 }
 
 /** Swaps in the route that the request in flight brought, and finds the user on it at once. */
 export function takeRoute(before: EngineState, course: Course): Transition {
-  const { motion, reroute } = before;
+  const { motion, trusted, reroute } = before;
   if (!motion || !reroute.pendingFrom || before.arrived) return { state: before, events: [] };
 
   const askedAtMs = reroute.askedAtMs ?? motion.timeMs;
@@ -136,10 +146,11 @@ export function takeRoute(before: EngineState, course: Course): Transition {
     course,
     track: trackFrom(positionAt(0, motion.speedMps, askedAtMs), "approaching"),
     reroute: settleRequest(reroute, null),
-    voice: { spent: [], spokeAtMs: askedAtMs },
+    voice: freshVoice(askedAtMs),
   };
-  const track = locate(swapped, motion, false);
-  const odometer = count(before.odometer, swapped.track, track, motion);
+  const user = trusted?.timeMs === motion.timeMs ? trusted : motion;
+  const track = locate(swapped, user, false);
+  const odometer = count(before.odometer, swapped.track, track, user);
   return respond({ ...swapped, track, odometer }, { online: true }, false);
 }
 

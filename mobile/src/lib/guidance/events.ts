@@ -4,11 +4,19 @@ import type { LastLeg } from "./view";
 /** What to say, before it is put into words. */
 export interface Prompt {
   /** The way to set off, said first. */
-  departure: Step | null;
+  departure?: Step;
   /** The coming maneuver, and those that follow too closely to wait for a prompt of their own. */
   turns: Step[];
   /** To the first of `turns`. Null at the maneuver. */
   meters: number | null;
+  /** There is no time for street names before the next prompt. */
+  isBrief?: boolean;
+}
+
+export interface Arrival {
+  /** What is left of the route, its last step included. Empty unless that is the way to go on. */
+  stepsLeft: Step[];
+  lastLeg: LastLeg | null;
 }
 
 export type GuidanceEvent =
@@ -20,4 +28,4 @@ export type GuidanceEvent =
   | { kind: "request-route"; origin: RouteRequest["origin"] }
   /** The first request of an episode. */
   | { kind: "rerouting" }
-  | { kind: "arrived"; lastLeg: LastLeg | null };
+  | { kind: "arrived"; arrival: Arrival };

@@ -4,6 +4,7 @@ import {
   metersBetween,
   toLatLng,
   toLngLat,
+  turnBetween,
   type LatLng,
   type LngLat,
   type RouteOption,
@@ -66,7 +67,7 @@ export function segmentAt({ cumulativeMeters }: MeasuredLine, alongMeters: numbe
   return index;
 }
 
-/** A distance beyond either end gives that end. */
+/** A distance beyond either end gives that end. A segment may cross the antimeridian. */
 export function pointAt(line: MeasuredLine, alongMeters: number): LatLng {
   const index = segmentAt(line, alongMeters);
   const startMeters = line.cumulativeMeters[index];
@@ -74,7 +75,8 @@ export function pointAt(line: MeasuredLine, alongMeters: number): LatLng {
   const share = segmentMeters > 0 ? clamp((alongMeters - startMeters) / segmentMeters, 0, 1) : 0;
   const [fromLng, fromLat] = line.points[index];
   const [toLng, toLat] = line.points[index + 1];
-  return { lat: fromLat + (toLat - fromLat) * share, lng: fromLng + (toLng - fromLng) * share };
+  const eastDegrees = turnBetween(fromLng, toLng);
+  return { lat: fromLat + (toLat - fromLat) * share, lng: fromLng + eastDegrees * share };
 }
 
 export function bearingAt(line: MeasuredLine, alongMeters: number): number {

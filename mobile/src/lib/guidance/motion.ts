@@ -1,4 +1,4 @@
-import { bearingBetween, metersBetween } from "@elseway/shared";
+import { bearingBetween, metersBetween, movePoint } from "@elseway/shared";
 import type { Fix } from "../fix";
 import { secondsBetween } from "./fixGate";
 import type { ModeRules } from "./rules";
@@ -9,7 +9,12 @@ const STANDING_MPS = 0.4;
 /** A receiver at rest can report speeds up to about this. */
 const CLEARLY_MOVING_MPS = 1;
 const FASTEST_REPORT_MPS = 150;
-const USUAL_GAP_SECONDS = 1;
+const LEAP_SLACK_METERS = 50;
+/** A fix that misses its expected place by more accuracies than this is a real change of course. */
+const NOISE_ACCURACIES = 3;
+
+/** Over a longer gap the last speed says little about where the user is. */
+export const PREDICTABLE_SECONDS = 3;
 
 /** An accepted fix, with the speed and heading that the device left out worked out from others. */
 export interface Motion extends Fix {
@@ -19,8 +24,8 @@ export interface Motion extends Fix {
   speedInferred: boolean;
   /** Since the fix before. */
   gapSeconds: number;
-  /** When to expect the next fix. One long gap doesn't change it. */
-  intervalSeconds: number;
+  /** Further from the fix before than the user can have gone, so one of the two is a stray. */
+  hasLeapt: boolean;
   /** The last fix at which the user was clearly moving. */
   spot: Fix;
   /** The last fix that gave a heading. */
@@ -62,13 +67,19 @@ function inferSpeed(previous: Motion, fix: Fix, rules: ModeRules): number {
   return shouldHaveLeft ? 0 : speedMps;
 }
 
+function isLeap(previous: Motion, fix: Fix, { topSpeedMps }: ModeRules): boolean {
+  const fastestMps = Math.max(topSpeedMps, previous.speedMps, reportedSpeed(fix) ?? 0);
+  const errorMeters = LEAP_SLACK_METERS + previous.accuracyMeters + fix.accuracyMeters;
+  return metersBetween(previous, fix) > fastestMps * secondsBetween(previous, fix) + errorMeters;
+}
+
 export function readMotion(previous: Motion | null, fix: Fix, rules: ModeRules): Motion {
   const { spot = fix, headingSpot = fix, heading: lastHeading = null } = previous ?? {};
   const reportedMps = reportedSpeed(fix);
   const speedMps = reportedMps ?? (previous ? inferSpeed(previous, fix, rules) : 0);
   const newHeading =
     reportedHeading(fix) ?? (hasLeft(headingSpot, fix) ? bearingBetween(headingSpot, fix) : null);
-  const gapSeconds = previous ? secondsBetween(previous, fix) : USUAL_GAP_SECONDS;
+  const gapSeconds = previous ? secondsBetween(previous, fix) : 0;
   return {
     lat: fix.lat,
     lng: fix.lng,
@@ -78,8 +89,26 @@ export function readMotion(previous: Motion | null, fix: Fix, rules: ModeRules):
     heading: isStanding({ speedMps }) ? null : (newHeading ?? lastHeading),
     speedInferred: reportedMps === null,
     gapSeconds,
-    intervalSeconds: Math.min(gapSeconds, previous?.gapSeconds ?? gapSeconds),
+    hasLeapt: previous !== null && isLeap(previous, fix, rules),
     spot: (reportedMps ?? 0) >= CLEARLY_MOVING_MPS || hasLeft(spot, fix) ? fix : spot,
     headingSpot: newHeading === null ? headingSpot : fix,
   };
+}
+
+/** A fix's share in a blend with its expected place: more when it is accurate or fast. */
+export function trustIn({ speedMps, accuracyMeters }: Motion): number {
+  const predictionErrorMeters = 2 + speedMps / 2;
+  return predictionErrorMeters / (predictionErrorMeters + accuracyMeters);
+}
+
+/** A fix with less jitter. A reported velocity is far steadier than a position. */
+export function steadied(previous: Motion | null, motion: Motion): Motion {
+  if (!previous || motion.speedInferred || motion.heading === null) return motion;
+  const seconds = secondsBetween(previous, motion);
+  const expected = movePoint(previous, motion.speedMps * seconds, motion.heading);
+  const missMeters = metersBetween(expected, motion);
+  const isNoise = missMeters <= NOISE_ACCURACIES * motion.accuracyMeters;
+  if (seconds > PREDICTABLE_SECONDS || !isNoise) return motion;
+  const jitterMeters = missMeters * (1 - trustIn(motion));
+  return { ...motion, ...movePoint(motion, jitterMeters, bearingBetween(motion, expected)) };
 }

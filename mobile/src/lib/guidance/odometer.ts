@@ -1,5 +1,6 @@
 import { metersBetween, type LatLng } from "@elseway/shared";
 import { clamp } from "./line";
+import type { Motion } from "./motion";
 import { ARRIVAL_METERS } from "./rules";
 import type { Track } from "./track";
 
@@ -44,7 +45,7 @@ function firstCount(odometer: Odometer, before: Track, after: Track, mark: Mark)
   return { meters: odometer.meters + gainMeters, countedMeters: alongMeters, mark };
 }
 
-export function count(odometer: Odometer, before: Track, after: Track, fix: Mark): Odometer {
+export function count(odometer: Odometer, before: Track, after: Track, fix: Motion): Odometer {
   const { status, fit, position } = after;
   const here = { lat: fix.lat, lng: fix.lng, accuracyMeters: fix.accuracyMeters };
   if (!odometer.mark) return firstCount(odometer, before, after, here);
@@ -59,6 +60,8 @@ export function count(odometer: Odometer, before: Track, after: Track, fix: Mark
 
   const movedMeters = metersSinceMark(odometer, fix);
   if (status !== "on") {
+    // If the leap was real, a later fix will be as far from the mark.
+    if (fix.hasLeapt) return { ...odometer, countedMeters: null };
     const mark = movedMeters > 0 ? here : odometer.mark;
     return { meters: odometer.meters + movedMeters, countedMeters: null, mark };
   }

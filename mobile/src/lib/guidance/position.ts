@@ -1,14 +1,12 @@
 import { metersBetween, turnBetween } from "@elseway/shared";
 import type { Course } from "./course";
 import { clamp, pointAt } from "./line";
-import { isStanding, type Motion } from "./motion";
+import { isStanding, PREDICTABLE_SECONDS, trustIn, type Motion } from "./motion";
 import { cheapest, type Pass } from "./passes";
 import type { ModeRules } from "./rules";
 
 const REACH_SLACK_METERS = 25;
 const SPEED_MARGIN = 1.5;
-/** Over a longer gap the last speed says little about where the user is. */
-const PREDICTABLE_SECONDS = 3;
 /** What a metre between a pass and the expected place costs, beside a metre from the fix. */
 const SURPRISE_COST = 0.4;
 /** Capped, so that heading can find a user who has turned round during a gap. */
@@ -71,12 +69,10 @@ export function choosePass(
   });
 }
 
-/** A blend of the fix and the prediction that leans on the fix when it is accurate or fast. */
+/** A blend of the fix and the prediction. */
 function smooth(position: Position, motion: Motion, pass: Pass): number {
   const predictedMeters = predict(position, motion) ?? pass.alongMeters;
-  const predictionErrorMeters = 2 + motion.speedMps / 2;
-  const trust = predictionErrorMeters / (predictionErrorMeters + motion.accuracyMeters);
-  const blendMeters = predictedMeters + trust * (pass.alongMeters - predictedMeters);
+  const blendMeters = predictedMeters + trustIn(motion) * (pass.alongMeters - predictedMeters);
   // Someone who is missing a turn must not be carried round it by their speed.
   const mostMeters = facesAway(motion, pass) ? pass.alongMeters : Infinity;
   return clamp(blendMeters, pass.alongMeters - motion.accuracyMeters, mostMeters);

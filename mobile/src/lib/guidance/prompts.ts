@@ -1,83 +1,89 @@
 import type { Step } from "@elseway/shared";
 import { stepAhead, stepOnCard, type Course } from "./course";
 import type { Prompt } from "./events";
-import type { Motion } from "./motion";
+import { isStanding } from "./motion";
+import type { ModeRules } from "./rules";
+import { secondsToSay } from "./speechText";
 import type { Track } from "./track";
+import { afterSaying, freshVoice, isSpeaking, isSpent, type Cue, type Voice } from "./voice";
 
 const LEAD_SECONDS = 3;
-/** An early prompt lets the speech before it run this long. */
-const BREATH_MS = 3000;
-/** A prompt that is already late is dropped if the next would cut it off within this time. */
-const CROWDED_SECONDS = 5;
 const LATE_METERS = 40;
+/** A late prompt is worth saying only if this much silence follows it. */
+const PAUSE_SECONDS = 2;
 /** Under half of the 50 m that distances are rounded to, so "800" is never said as "850". */
 const MOST_EARLY_METERS = 24;
 /** A shorter distance can't be rounded to 50 m and stay true. */
 const LEAST_SPOKEN_METERS = 35;
-/** A new route starts from a single fix, so its first turn may be this much nearer than it seems. */
+/** Any earlier than this, a bare "Turn left" could be taken to mean another street. */
+const MOST_EARLY_SECONDS = 3;
+/** A new route may start this far from where the user truly is. */
 const ORIGIN_ERROR_METERS = 10;
 const CHAIN_SECONDS = 6;
 /** A turn this soon after a chained one may come before the next fix does. */
 const NO_FIX_SECONDS = 2;
 const LONGEST_CHAIN = 3;
 
-/** A maneuver's stages are numbered from its furthest prompt to the one at the maneuver. */
-export interface Cue {
-  stepIndex: number;
-  stage: number;
-}
-
-/** What has been said about this route. Saying a stage spends the ones before it too. */
-export interface Voice {
-  spent: Cue[];
-  spokeAtMs: number;
-}
-
 export interface VoiceStep {
   voice: Voice;
   prompt: Prompt;
 }
 
-type Travel = Pick<Motion, "speedMps" | "intervalSeconds" | "timeMs">;
+export interface Travel {
+  timeMs: number;
+  speedMps: number;
+  /** Until the next chance to speak. */
+  intervalSeconds: number;
+}
 
 const DEPARTURE: Cue = { stepIndex: 0, stage: 0 };
 const FIRST_TURN: Cue = { stepIndex: 1, stage: 0 };
 
-/** The nearest stage that is due at this distance from a maneuver, or null. */
-function dueStage({ rules }: Course, meters: number, travel: Travel): number | null {
-  const strideMeters = travel.speedMps * travel.intervalSeconds;
-  const dueMeters = [
+/**
+ * How far from a maneuver each stage falls due: the early ones, the last chance to speak before it,
+ * and the maneuver itself. The last two differ only when fixes come far apart.
+ */
+function stageMeters(rules: ModeRules, { speedMps, intervalSeconds }: Travel): number[] {
+  const strideMeters = speedMps * intervalSeconds;
+  const leadMeters = Math.max(rules.lastPromptMeters, speedMps * LEAD_SECONDS);
+  const bareMeters = Math.max(LEAST_SPOKEN_METERS, leadMeters + speedMps * MOST_EARLY_SECONDS);
+  return [
     ...rules.earlyPromptMeters.map((at) => at + Math.min(strideMeters / 2, MOST_EARLY_METERS)),
-    Math.max(rules.lastPromptMeters, travel.speedMps * LEAD_SECONDS) + strideMeters,
+    leadMeters + strideMeters,
+    Math.min(leadMeters + strideMeters, bareMeters),
   ];
-  const stage = dueMeters.findLastIndex((due) => meters <= due);
-  if (stage < 0) return null;
-  if (stage === dueMeters.length - 1) return stage;
-
-  const isLate = meters < rules.earlyPromptMeters[stage] - LATE_METERS;
-  const isCrowded = meters - dueMeters[stage + 1] < travel.speedMps * CROWDED_SECONDS;
-  return meters < LEAST_SPOKEN_METERS || (isLate && isCrowded) ? null : stage;
 }
 
-function chainFrom(course: Course, stepIndex: number, speedMps: number, longest: number): Step[] {
+function chainFrom(course: Course, stepIndex: number, travel: Travel, longest: number): Step[] {
   const { route, rules, turnMeters, exitMeters } = course;
-  let closeMeters = Math.max(rules.chainMeters, speedMps * CHAIN_SECONDS);
+  const metersIn = (seconds: number): number =>
+    travel.speedMps * Math.max(seconds, travel.intervalSeconds);
+  let closeMeters = Math.max(rules.chainMeters, metersIn(CHAIN_SECONDS));
   let last = stepIndex;
   while (last - stepIndex + 1 < longest && turnMeters[last + 1] - exitMeters[last] <= closeMeters) {
-    closeMeters = Math.max(rules.lastPromptMeters, speedMps * NO_FIX_SECONDS);
+    closeMeters = Math.max(rules.lastPromptMeters, metersIn(NO_FIX_SECONDS));
     last++;
   }
   return route.steps.slice(stepIndex, last + 1);
 }
 
-function isSpent({ spent }: Voice, { stepIndex, stage }: Cue): boolean {
-  return spent.some((cue) => cue.stepIndex === stepIndex && cue.stage >= stage);
-}
+/** A prompt ahead of a maneuver, fitted to the time before the next. Null if it adds nothing. */
+function earlyPrompt(course: Course, cue: Cue, meters: number, travel: Travel): Prompt | null {
+  const { rules, route } = course;
+  const { stepIndex, stage } = cue;
+  const isLate = meters < rules.earlyPromptMeters[stage] - LATE_METERS;
+  const nextSaysTheSame = meters < 2 * (rules.earlyPromptMeters[stage + 1] ?? 0);
+  if (meters < LEAST_SPOKEN_METERS || nextSaysTheSame) return null;
 
-/** The step before is remembered too, since a poor fix can carry the position past it and back. */
-function spend({ spent }: Voice, cue: Cue, timeMs: number): Voice {
-  const recent = spent.filter(({ stepIndex }) => stepIndex >= cue.stepIndex - 1);
-  return { spent: [...recent, cue], spokeAtMs: timeMs };
+  // Someone who has just turned or set off is about to go faster.
+  const step = route.steps[stepIndex - 1];
+  const speedMps = Math.max(travel.speedMps, step.meters / Math.max(1, step.seconds));
+  const nextMeters = stageMeters(rules, { ...travel, speedMps })[stage + 1];
+  const freeSeconds = Math.max(travel.intervalSeconds, (meters - nextMeters) / speedMps);
+  const prompt = { turns: chainFrom(course, stepIndex, travel, 2), meters };
+  const spareSeconds = freeSeconds - secondsToSay(prompt);
+  if (isLate) return spareSeconds < PAUSE_SECONDS ? null : prompt;
+  return { ...prompt, isBrief: spareSeconds < 0 };
 }
 
 function turnPrompt(
@@ -85,35 +91,50 @@ function turnPrompt(
   course: Course,
   alongMeters: number,
   travel: Travel,
-  mayBeEarly: boolean,
-): VoiceStep | null {
+  isFacingAway: boolean,
+): { cue: Cue; prompt: Prompt } | null {
+  const { rules, route, turnMeters } = course;
   // A route can start on top of its first turn, which must still be spoken.
-  const isAtStart = alongMeters < course.rules.cardHoldMeters && !isSpent(voice, FIRST_TURN);
+  const isAtStart = alongMeters < rules.cardHoldMeters && !isSpent(voice, FIRST_TURN);
   const stepIndex = isAtStart ? FIRST_TURN.stepIndex : stepAhead(course, alongMeters);
-  const meters = course.turnMeters[stepIndex] - alongMeters;
+  const meters = turnMeters[stepIndex] - alongMeters;
   const isJustRerouted = isAtStart && voice.spent.length === 0;
-  const stage = dueStage(course, meters - (isJustRerouted ? ORIGIN_ERROR_METERS : 0), travel);
-  if (stage === null || isSpent(voice, { stepIndex, stage })) return null;
+  const leastMeters = meters - (isJustRerouted ? ORIGIN_ERROR_METERS : 0);
+  const stages = stageMeters(rules, travel);
+  const cue = { stepIndex, stage: stages.findLastIndex((due) => leastMeters <= due) };
+  if (cue.stage < 0 || isSpent(voice, cue)) return null;
 
-  const isEarly = stage < course.rules.earlyPromptMeters.length;
-  if (isEarly && !(mayBeEarly && stepOnCard(course, alongMeters) === stepIndex)) return null;
+  if (cue.stage < rules.earlyPromptMeters.length) {
+    const mustWait = isFacingAway || isSpeaking(voice, travel.timeMs);
+    if (mustWait || stepOnCard(course, alongMeters) !== stepIndex) return null;
+    const prompt = earlyPrompt(course, cue, meters, travel);
+    return prompt && { cue, prompt };
+  }
+
+  const step = route.steps[stepIndex];
   // Arriving has an announcement of its own.
-  if (!isEarly && course.route.steps[stepIndex].maneuver === "arrive") return null;
+  if (step.maneuver === "arrive") return null;
+  if (voice.latest.prompt?.turns.includes(step)) {
+    const canWait = meters > travel.speedMps * (LEAD_SECONDS + travel.intervalSeconds);
+    const isMissingTurnBefore =
+      isFacingAway && stepAhead(course, alongMeters - rules.cardHoldMeters) < stepIndex;
+    if (isMissingTurnBefore || (canWait && isSpeaking(voice, travel.timeMs))) return null;
+  }
 
-  const turns = chainFrom(course, stepIndex, travel.speedMps, isEarly ? 2 : LONGEST_CHAIN);
-  return {
-    voice: spend(voice, { stepIndex, stage }, travel.timeMs),
-    prompt: { departure: null, turns, meters: isEarly ? meters : null },
-  };
+  const turns = chainFrom(course, stepIndex, travel, LONGEST_CHAIN);
+  return { cue, prompt: { turns, meters: cue.stage === stages.length - 1 ? null : meters } };
 }
 
 /** The way to set off, with the first turn if that is already due. */
 export function departurePrompt(course: Course, timeMs: number): VoiceStep {
-  const voice = { spent: [DEPARTURE], spokeAtMs: timeMs };
-  const departure = course.route.steps[0];
-  const due = turnPrompt(voice, course, 0, { speedMps: 0, intervalSeconds: 1, timeMs }, true);
-  if (due) return { voice: due.voice, prompt: { ...due.prompt, departure } };
-  return { voice, prompt: { departure, turns: chainFrom(course, 0, 0, 2).slice(1), meters: null } };
+  const silent = { ...freshVoice(-Infinity), spent: [DEPARTURE] };
+  const atRest = { timeMs, speedMps: 0, intervalSeconds: 1 };
+  const due = turnPrompt(silent, course, 0, atRest, false) ?? {
+    cue: DEPARTURE,
+    prompt: { turns: chainFrom(course, 0, atRest, LONGEST_CHAIN).slice(1), meters: null },
+  };
+  const prompt = { ...due.prompt, departure: course.route.steps[0] };
+  return { voice: afterSaying(silent, prompt, due.cue, timeMs), prompt };
 }
 
 /** The one prompt that this fix calls for, if any. */
@@ -121,14 +142,15 @@ export function duePrompt(
   voice: Voice,
   course: Course,
   { fit, strikes, position: { alongMeters } }: Track,
-  motion: Motion,
+  travel: Travel,
 ): VoiceStep | null {
   if (fit === "none" || strikes > 0) return null;
-  const hasBreathed = Math.abs(motion.timeMs - voice.spokeAtMs) >= BREATH_MS;
+  const { timeMs } = travel;
   const isFacingAway = fit === "doubtful";
-  // A new route that starts another way than the user faces needs its first instruction.
-  if (isFacingAway && hasBreathed && voice.spent.length === 0 && alongMeters < LATE_METERS) {
-    return departurePrompt(course, motion.timeMs);
-  }
-  return turnPrompt(voice, course, alongMeters, motion, hasBreathed && !isFacingAway);
+  const due = turnPrompt(voice, course, alongMeters, travel, isFacingAway);
+  // On a new route, left and right mean nothing until the user is going its way.
+  const isNewRoute = voice.spent.length === 0 && alongMeters < ORIGIN_ERROR_METERS;
+  const needsDeparture = isNewRoute && (isFacingAway || isStanding(travel));
+  if (needsDeparture && (due || !isSpeaking(voice, timeMs))) return departurePrompt(course, timeMs);
+  return due && { voice: afterSaying(voice, due.prompt, due.cue, timeMs), prompt: due.prompt };
 }

@@ -100,7 +100,8 @@ export function follow(
   if (motion.accuracyMeters > PLACING_ACCURACY_METERS) return { ...before, fit: "none" };
 
   const reachMeters = Math.min(limitMeters, reachOf(before.position, motion, course.rules));
-  const isExpected = before.status === "on" || (before.status === "approaching" && isGood(motion));
+  const mayJoin = before.status === "approaching" && isGood(motion) && !motion.hasLeapt;
+  const isExpected = before.status === "on" || mayJoin;
   const nearby: Track = isExpected
     ? lookNearby(before, motion, course, reachMeters)
     : { ...before, fit: "none" };

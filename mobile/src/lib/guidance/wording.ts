@@ -33,6 +33,11 @@ export function actionOf({ maneuver, roundabout }: Step): string {
   return roundabout?.exit ? `Take the ${ordinal(roundabout.exit)} exit` : ACTIONS[maneuver];
 }
 
+/** The number on a motorway exit's sign. A roundabout's exits are counted instead. */
+export function exitNumberOf({ roundabout, sign }: Step): string | undefined {
+  return roundabout ? undefined : sign?.exitNumber;
+}
+
 // prettier-ignore
 const COMPASS_POINTS = [
   "north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest",

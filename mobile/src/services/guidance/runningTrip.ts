@@ -115,9 +115,9 @@ export function createRunningTrip(
         return announcer.play("reroute");
       case "arrived":
         // Speech starts first: it is what keeps a locked phone awake once location updates stop.
-        announcer.say(arrivalText(trip.destination.name, event.lastLeg, units()), "news");
+        announcer.say(arrivalText(trip.destination.name, event.arrival, units()), "news");
         announcer.play("arrival");
-        return onArrival(event.lastLeg);
+        return onArrival(event.arrival.lastLeg);
     }
   }
 

@@ -26,6 +26,16 @@ test("a line with repeated points gives the place and bearing at any distance", 
   assert.deepEqual(pointAt(lineThrough("7,7"), 3), at([7, 7]));
 });
 
+test("a line crosses the antimeridian the short way", () => {
+  const line = measureLine([
+    [179.999, -17],
+    [-179.997, -17],
+  ]);
+  assert.ok(
+    metersBetween(pointAt(line, line.lengthMeters / 2), { lat: -17, lng: -179.999 }) < 0.01,
+  );
+});
+
 test("a route is decoded once", () => {
   const route = routeThrough("0,0 0,100");
   assert.equal(lineOf(route), lineOf(route));
@@ -82,6 +92,18 @@ test("a way with no name is described by its kind or by where it leads", () => {
   assert.equal(wordsOf({ 1: { streetName: "" } })[1], "Toward Street 2");
   assert.equal(wordsOf({ 1: { streetName: "" }, 2: { streetName: "" } })[1], "Toward Home");
   assert.equal(wordsOf({ 1: { streetName: "", maneuver: "exit-left" } })[1], "Exit ramp");
+});
+
+test("an exit is not named after the motorway that it leaves", () => {
+  const exit = { maneuver: "exit-left", streetName: "Street 0" } as const;
+  const sign = { exitNumber: "28", toward: "Risca" };
+  assert.deepEqual(wordsOf({ 1: { ...exit, sign } }), [
+    "Exit 28",
+    "Toward Risca",
+    null,
+    "Street 2",
+  ]);
+  assert.equal(wordsOf({ 1: exit })[1], "Exit ramp");
 });
 
 test("roundabout exits are counted in English", () => {

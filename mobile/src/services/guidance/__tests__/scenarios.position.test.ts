@@ -186,7 +186,7 @@ test("scenario 20: an 8 m last step, fixes 80 m apart or 45 m accuracy each arri
     await phone.go(path, signal);
     assert.equal(phone.record().state, "arrived");
     await phone.stand([0, 1000], 30);
-    assert.equal(phone.timesSaid(/You have arrived/), 1);
+    assert.equal(phone.timesSaid(/you have arrived/i), 1);
   }
 });
 

@@ -70,13 +70,15 @@ test("the limit is 50 m driving or cycling and 30 m walking", async () => {
 });
 
 test("scenario 9: with good and poor fixes alternating, the third good one reroutes", async () => {
-  const phone = await underWay();
-  const counts = [];
-  for (const [index, accuracyMeters] of [39, 40, 39, 120, 39].entries()) {
-    await phone.fix([100, 294 + index * 14], { accuracyMeters });
-    counts.push(phone.requests.length);
+  for (const poorEast of [100, 0]) {
+    const phone = await underWay();
+    const counts = [];
+    for (const [index, accuracyMeters] of [39, 40, 39, 120, 39].entries()) {
+      await phone.fix([index % 2 ? poorEast : 100, 294 + index * 14], { accuracyMeters });
+      counts.push(phone.requests.length);
+    }
+    assert.deepEqual(counts, [0, 0, 0, 0, 1]);
   }
-  assert.deepEqual(counts, [0, 0, 0, 0, 1]);
 });
 
 test("scenario 10: driving back along the route reroutes soon after 50 m", async () => {

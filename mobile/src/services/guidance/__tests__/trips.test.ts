@@ -148,6 +148,25 @@ test("three wild fixes that agree are accepted, and the jump earns nothing", asy
   assertNear(phone.progress().drivenMeters, 280 + 126, 2);
 });
 
+test("a lone stray fix earns nothing off the route, and its way past the end is no arrival", async () => {
+  const phone = await startTrip("0,0 0,600", { mode: "walk", offline: true });
+  for (let north = 0; north < 500; north += 100) {
+    await phone.go(`60,${north} 60,${north + 100}`, { mps: 1.4 });
+    await phone.fix([-30, north + 250], { speedMps: 1.4 });
+  }
+  await phone.go("60,500 60,510", { mps: 1.4 });
+  assert.equal(phone.record().state, "active");
+  assertNear(phone.progress().drivenMeters, 510, 30);
+});
+
+test("a stray fix at the start of a loop doesn't finish it", async () => {
+  const phone = await startTrip("0,0 0,1250 1250,1250 1250,0 10,0");
+  await phone.stand([0, 0], 30);
+  await phone.stand([-150, 0], 1);
+  await phone.stand([0, 0], 30);
+  assert.equal(phone.record().state, "active");
+});
+
 test("guidance goes on when the phone's clock jumps, or a fix is not a number", async () => {
   const phone = await startTrip(ROUTE);
   await phone.go("0,0 0,280");
