@@ -175,3 +175,10 @@ test("the country decides the driving side, the speed unit and the order of an a
     assert.deepEqual([drivingSide, speedUnit, rows[0].name], expected);
   }
 });
+
+test("repairing a building leaves no index that PostgreSQL would hold back from queries", async () => {
+  const { rows } = await scratch.db.execute(
+    "select indexrelid::regclass from pg_index where indcheckxmin",
+  );
+  assert.deepEqual(rows, []);
+});

@@ -28,12 +28,13 @@ async function deriveCoverAndLabels(staged: Database): Promise<void> {
 }
 
 async function deriveBuildingsAndBlocks(staged: Database): Promise<void> {
+  // Made after the update, the index would be ignored until every older transaction had ended, and
+  // each block would be tried against every building. Attaching the table adopts this index.
+  await staged.execute(sql`create index on buildings using gist (geom)`);
   await staged.execute(sql`
     update buildings set geom = st_collectionextract(st_makevalid(geom), 3)
     where not st_isvalid(geom, 0)`);
   await staged.execute(sql`delete from buildings where st_isempty(geom)`);
-  // Attaching the table adopts this index instead of building another.
-  await staged.execute(sql`create index on buildings using gist (geom)`);
   await staged.execute(sql`
     with network as (
       select st_unaryunion(st_collect(geom)) as geom from roads
