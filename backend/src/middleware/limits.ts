@@ -26,7 +26,7 @@ export const PLACES_CAPACITY: Capacity = { running: 8, waiting: 400 };
 /** Enough for the running searches, the tile makers and a health check, so that none waits. */
 export const POOL_CONNECTIONS = 16;
 
-/** Valhalla and gzip share libuv's threads. One is left free, so finished replies never wait. */
+/** Valhalla runs on libuv's threads. One is left free for zipping searches and for health checks. */
 export function routesCapacity(threadPoolSize: number): Capacity {
   const running = Math.max(1, threadPoolSize - 1);
   return { running, waiting: running * 40 };

@@ -105,9 +105,15 @@ function matchName(words: QueryWord[], name: string[], elsewhere: number[]): Mat
 }
 
 /** "Pharmacy" describes a pharmacy as fully as its name does; "pharm" and "pharmacy soho" less so. */
-function matchKind(words: QueryWord[], asKind: number[], outsideName: number[]): Match {
+function matchKind(words: QueryWord[], { terms }: Candidate, outsideName: number[]): Match {
   const fit = meanFit(words, outsideName);
-  const isWhole = meanFit(words, asKind) >= MIN_FIT_OF_WHOLE_KIND;
+  const isWhole = words.every(
+    ({ isOptional, meanings }) =>
+      isOptional ||
+      [...meanings].some(
+        ([word, wordFit]) => wordFit >= MIN_FIT_OF_WHOLE_KIND && terms.includes(FIELDS.kind + word),
+      ),
+  );
   const share = isWhole ? WEIGHT.share + WEIGHT.wholeName : WEIGHT.share * PART_KIND_SHARE;
   return { isWhole, score: fit > 0 ? WEIGHT.fit * fit + share : 0 };
 }
@@ -127,7 +133,7 @@ export function matchOf(candidate: Candidate, { words, penalty }: Reading): Matc
     const doubt = index === 0 ? 0 : OTHER_NAME_PENALTY + 2 * (1 - shareTyped(words, name));
     return { ...match, score: match.score - doubt - borrowed };
   });
-  if (kind.some((fit) => fit > 0)) matches.push(matchKind(words, kind, elsewhere));
+  if (kind.some((fit) => fit > 0)) matches.push(matchKind(words, candidate, elsewhere));
 
   const best = matches.reduce((a, b) => (b.score > a.score ? b : a));
   return { ...best, score: best.score - penalty };

@@ -82,6 +82,15 @@ export function searchTown() {
     place(`Farmácia ${"ABCDEFGH"[i]}`, 3000 + i * 300, 0, { amenity: "pharmacy" });
   place("Farmácia", 14_000, 900, { amenity: "pharmacy" });
 
+  place("Mission District", 5000, 900, { place: "neighbourhood" });
+  for (let i = 0; i < 8; i++)
+    place(`Missionary Hall ${i}`, 3000 + i * 300, 300, { amenity: "place_of_worship" });
+  for (let i = 0; i < 60; i++) {
+    osm.node(at(5000 + i * 100, 15), {
+      "addr:postcode": `N1 ${i % 10}A${"ABCDEF"[Math.floor(i / 10)]}`,
+    });
+  }
+
   street("Airport Way", 9000, 6000, 9000);
   place("Town Heliport", 1500, 1500, { aeroway: "aerodrome" });
   const airfield = square(at(7800, 7800), 2000);

@@ -37,12 +37,7 @@ export const KINDS_BY_CATEGORY: Record<Category, KindRow[]> = {
     ["aeroway=aerodrome", "Airport", 20],
     ["aeroway=airstrip|heliport", "Airfield", 66, "airport"],
     ["aeroway=terminal", "Airport terminal", 40, "airport"],
-    [
-      "station=subway",
-      "Metro station",
-      35,
-      "station, metro, subway, tube, underground, subway station, tube station, underground station",
-    ],
+    ["station=subway", "Metro station", 35, "station"],
     ["railway=station|halt", "Station", 32, "train, train station, railway station"],
     ["amenity=bus_station", "Bus station", 42, "coach station"],
     ["amenity=ferry_terminal", "Ferry terminal", 42, "ferry"],
@@ -111,6 +106,8 @@ export const CATEGORY_KEYWORDS: Record<Category, string[]> = {
   grocery: ["grocery", "grocery store"],
   other: [],
 };
+
+export const METRO_KEYWORDS = ["metro", "subway", "tube", "underground"];
 
 /** Any other value of these keys names its own kind: `shop=florist` is a "Florist". */
 export const RANK_BY_KEY = {

@@ -4,6 +4,7 @@ import {
   CATEGORY_KEYWORDS,
   HOUSES_OF_WORSHIP,
   KINDS_BY_CATEGORY,
+  METRO_KEYWORDS,
   NOT_DESTINATIONS,
   RANK_BY_KEY,
 } from "./kindTable";
@@ -64,19 +65,19 @@ function asPeopleSay(tags: Tags, cuisines: string[]): Tags {
     return { ...tags, amenity: "cafe" };
   }
   if (tags.aeroway === "aerodrome" && !tags.iata) return { ...tags, aeroway: "airstrip" };
-  if (
-    tags.railway === "station" &&
-    (tags.subway === "yes" || METRO_NETWORK.test(tags.network ?? ""))
-  ) {
-    return { ...tags, station: "subway" };
-  }
   return tags;
+}
+
+/** A station is asked for by its network, and a main station can be on the metro too. */
+function networkKeywords({ railway, network = "", station, subway }: Tags): string[] {
+  if (!railway) return [];
+  const isOnMetro = station === "subway" || subway === "yes" || METRO_NETWORK.test(network);
+  return [...network.split(";", 8), ...(isOnMetro ? METRO_KEYWORDS : [])];
 }
 
 /** What a place is, or undefined if it is not somewhere to go. */
 export function kindOf(mapped: Tags): Kind | undefined {
   const cuisines = mapped.cuisine?.split(/[;,]/, 8) ?? [];
-  const networks = (mapped.railway && mapped.network?.split(";", 8)) || [];
   const tags = asPeopleSay(mapped, cuisines);
 
   const fitting = LISTED.filter(({ key, values }) =>
@@ -87,6 +88,11 @@ export function kindOf(mapped: Tags): Kind | undefined {
   const main = fitting.find(({ values }) => values.includes("fuel")) ?? fitting[0];
   const worship = main.values.includes("place_of_worship") && HOUSES_OF_WORSHIP.get(tags.religion);
   const kind = worship || main.kind.kind;
-  const keywords = [kind, ...fitting.flatMap((row) => row.kind.keywords), ...cuisines, ...networks];
+  const keywords = [
+    kind,
+    ...fitting.flatMap((row) => row.kind.keywords),
+    ...cuisines,
+    ...networkKeywords(tags),
+  ];
   return { ...main.kind, kind, keywords };
 }

@@ -106,7 +106,9 @@ export async function loadPlaces(
       const words = wordTermsOf(entry, names);
       for (const term of words) placesByTerm.set(term, (placesByTerm.get(term) ?? 0) + 1);
 
-      const terms = [...words, cell, ...names.map(nameLengthTerm)];
+      // Without its space a postcode is one word, but its district alone is not its whole name.
+      const wholeNames = entry.type === "postcode" ? names.slice(0, 1) : names;
+      const terms = [...words, cell, ...wholeNames.map(nameLengthTerm)];
       if (entry.rank <= LANDMARK_RANK) terms.push(LANDMARK_TERM);
       const shown = shownColumns(entry, numberFirst);
       loader.add(places, { terms: terms.join(" "), searchNames: phrases.join("|"), ...shown });
