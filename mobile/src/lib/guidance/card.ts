@@ -26,18 +26,11 @@ function signOf({ sign }: Step): string | null {
   return sign?.toward ? `Toward ${sign.toward}` : null;
 }
 
-/** A ramp can carry the number of the motorway that it leaves, which is not where it leads. */
-function nameOf(steps: readonly Step[], index: number): string {
-  const { maneuver, streetName } = steps[index];
-  const isExit = maneuver === "exit-left" || maneuver === "exit-right";
-  return isExit && streetName === steps[index - 1]?.streetName ? "" : streetName;
-}
-
 /** A way with no name is described by its sign, its kind, or the next named place that it leads to. */
 function titleOf(steps: readonly Step[], index: number, destinationName: string): string {
   const step = steps[index];
   if (step.maneuver === "arrive") return destinationName;
-  const described = nameOf(steps, index) || signOf(step) || UNNAMED_WAYS[step.maneuver];
+  const described = step.streetName || signOf(step) || UNNAMED_WAYS[step.maneuver];
   if (described) return described;
   const nextNamed = steps.slice(index + 1, -1).find(({ streetName }) => streetName);
   return `Toward ${nextNamed?.streetName ?? destinationName}`;

@@ -35,8 +35,7 @@ export function begin(course: Course, startMs: number): Transition {
 
 /** A move that is not counted yet is enough, or a gap just after Start would shut off the end. */
 function isUnderWay(course: Course, odometer: Odometer, motion: Motion): boolean {
-  const uncountedMeters = motion.hasLeapt ? 0 : metersSinceMark(odometer, motion);
-  return hasSetOut(course, odometer.meters + uncountedMeters);
+  return hasSetOut(course, odometer.meters + metersSinceMark(odometer, motion));
 }
 
 function locate({ course, odometer, track }: EngineState, motion: Motion, mayLeap: boolean): Track {

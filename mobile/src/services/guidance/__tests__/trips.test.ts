@@ -159,11 +159,14 @@ test("a lone stray fix earns nothing off the route, and its way past the end is 
   assertNear(phone.progress().drivenMeters, 510, 30);
 });
 
-test("a stray fix at the start of a loop doesn't finish it", async () => {
-  const phone = await startTrip("0,0 0,1250 1250,1250 1250,0 10,0");
-  await phone.stand([0, 0], 30);
-  await phone.stand([-150, 0], 1);
-  await phone.stand([0, 0], 30);
+test("a stray fix doesn't finish a loop for someone who has yet to reach the road", async () => {
+  const phone = await startTrip("0,0 0,1250 1250,1250 1250,0 10,0", {
+    pin: [-70, 0],
+    offline: true,
+  });
+  await phone.stand([-70, 0], 30);
+  await phone.stand([-220, 0], 1);
+  await phone.stand([-70, 0], 30);
   assert.equal(phone.record().state, "active");
 });
 
