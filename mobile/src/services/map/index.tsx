@@ -10,7 +10,7 @@ import { createRoutePacks } from "./phone/routePacks";
 import { unpackFiles, type UnpackedFiles } from "./phone/unpack";
 import type { MapOptions, MapService, MapViewProps } from "./types";
 
-export const UNPACK_RETRY_MS = 5000;
+const UNPACK_RETRY_MS = 5000;
 
 /**
  * The map on a phone or in a car, on MapLibre Native. A native view can't move between screens, so

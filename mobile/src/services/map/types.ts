@@ -1,4 +1,4 @@
-import type { LatLng, RouteOption, TileJson } from "@elseway/shared";
+import type { RouteOption, TileJson } from "@elseway/shared";
 import type { ComponentType } from "react";
 import type { MapContent, MapPuck } from "@/lib/map/content";
 import type { TapHandlers } from "@/lib/map/taps";
@@ -22,8 +22,6 @@ export interface MapViewProps extends MapContent, TapHandlers {
   puck: Feed<MapPuck | null>;
   /** The user began to pan, zoom or turn the map. */
   onUserMove?(): void;
-  /** The map came to rest after the user moved it. */
-  onSettle?(center: LatLng): void;
 }
 
 export interface MapOptions {

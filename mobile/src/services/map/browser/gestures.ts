@@ -9,7 +9,7 @@ export interface Gestures {
   interrupt(): void;
 }
 
-/** Tells the scene and the view when the user takes the camera, and where they leave it. */
+/** Tells the view when the user takes the camera, and the scene where they leave it. */
 export function watchGestures(
   map: LibreMap,
   scene: Scene,
@@ -43,12 +43,7 @@ export function watchGestures(
   map.on("wheel", begin);
   map.on("movestart", ({ originalEvent }) => originalEvent && begin());
   map.on("move", () => userMoving && handOver());
-  map.on("moveend", () => {
-    if (!userMoving) return;
-    userMoving = false;
-    const center = scene.pose()?.center;
-    if (center) view()?.onSettle?.(center);
-  });
+  map.on("moveend", () => (userMoving = false));
 
   return {
     isPressed: () => pressed && !userMoving,

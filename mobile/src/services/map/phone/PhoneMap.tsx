@@ -72,9 +72,7 @@ export function PhoneMap({ view, driver, files, size, owns }: PhoneMapProps): Re
   function onRest({ nativeEvent }: RegionEvent): void {
     if (!userMoving.current) return;
     userMoving.current = false;
-    if (!nativeEvent.userInteraction) return;
-    driver.yieldTo(nativeEvent);
-    view.onSettle?.(toLatLng(nativeEvent.center));
+    if (nativeEvent.userInteraction) driver.yieldTo(nativeEvent);
   }
 
   return (
