@@ -1,6 +1,6 @@
 import { createRequire } from "node:module";
 import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
-import type { Browser } from "@playwright/test";
+import type { Browser, JSHandle, Page } from "@playwright/test";
 import type * as MapLibre from "maplibre-gl";
 import sharp from "sharp";
 import { glyphRange } from "../glyphs/ranges";
@@ -14,6 +14,11 @@ import type { View } from "./view";
 declare const maplibregl: typeof MapLibre;
 
 type Files = (name: string) => Buffer;
+
+interface Easel {
+  page: Page;
+  map: JSHandle<MapLibre.Map>;
+}
 
 const LIBRARY = createRequire(import.meta.url).resolve("maplibre-gl");
 /** Never reached: the page's requests for it are answered from memory. */
@@ -32,12 +37,9 @@ function artFiles(sheet: SpriteSheet): Files {
   };
 }
 
-async function shoot(browser: Browser, files: Files, view: View, scene: Scene): Promise<Buffer> {
-  const [width, height] = view.size;
-  const page = await browser.newPage({
-    viewport: { width, height },
-    deviceScaleFactor: view.scale,
-  });
+/** An empty map on its own page. Views share it, since its shaders take longer than any picture. */
+async function openEasel(browser: Browser, files: Files, scale: number): Promise<Easel> {
+  const page = await browser.newPage({ deviceScaleFactor: scale });
   page.on("console", (message) => {
     if (!message.text().includes("GL Driver")) console.warn(message.text());
   });
@@ -56,33 +58,39 @@ async function shoot(browser: Browser, files: Files, view: View, scene: Scene): 
     '<body style="margin:0;overflow:hidden"><div id="map" style="height:100vh">',
   );
   await page.addScriptTag({ path: LIBRARY });
+  const map = await page.evaluateHandle(
+    () => new maplibregl.Map({ container: "map", attributionControl: false, fadeDuration: 0 }),
+  );
+  await map.evaluate((drawn) => {
+    drawn.on("error", ({ error }) => (document.body.dataset.outcome ??= error.message));
+  });
+  return { page, map };
+}
+
+async function shoot({ page, map }: Easel, view: View, scene: Scene): Promise<Buffer> {
+  const [width, height] = view.size;
+  await page.setViewportSize({ width, height });
   const style: StyleSpecification = {
     ...scene.style,
     sprite: `${ART}sprites`,
     glyphs: `${ART}{fontstack}/{range}`,
   };
-  await page.evaluate(
-    (json) => {
-      const { padding, ...options } = JSON.parse(json);
-      const map = new maplibregl.Map({
-        container: "map",
-        attributionControl: false,
-        fadeDuration: 0,
-        ...options,
-      });
-      if (padding) map.setPadding(padding);
-      map.on("error", ({ error }) => (document.body.dataset.outcome ??= error.message));
-      map.once("idle", () => (document.body.dataset.outcome ??= "drawn"));
+  await map.evaluate(
+    (drawn, json) => {
+      const next: Scene = JSON.parse(json);
+      delete document.body.dataset.outcome;
+      drawn.setStyle(next.style, { diff: false }).resize().jumpTo(next.camera);
+      drawn.once("style.load", () =>
+        drawn.once("idle", () => (document.body.dataset.outcome ??= "drawn")),
+      );
     },
-    JSON.stringify({ ...scene.camera, style }),
+    JSON.stringify({ ...scene, style }),
   );
   const outcome = await page.getAttribute("[data-outcome]", "data-outcome", {
     timeout: PATIENCE_MS,
   });
-  await page.unrouteAll({ behavior: "ignoreErrors" });
   if (outcome !== "drawn") throw new Error(`The map could not be drawn whole: ${outcome}`);
   const picture = await page.screenshot({ timeout: PATIENCE_MS });
-  await page.close();
   return view.grey ? sharp(picture).greyscale().toBuffer() : picture;
 }
 
@@ -92,13 +100,18 @@ export async function photograph(worldId: string, art: WorldArt, views: View[]):
   const scenes = await Promise.all(views.map((view) => stage(style, view)));
   const files = artFiles(await spriteSheet(art));
   const browser = await launchChromium();
+  const easels: Record<number, Easel> = {};
   try {
     const pictures: Buffer[] = [];
     for (const [index, view] of views.entries()) {
-      pictures.push(await shoot(browser, files, view, scenes[index]));
+      easels[view.scale] ??= await openEasel(browser, files, view.scale);
+      pictures.push(await shoot(easels[view.scale], view, scenes[index]));
     }
     return pictures;
   } finally {
+    for (const { page } of Object.values(easels)) {
+      await page.unrouteAll({ behavior: "ignoreErrors" });
+    }
     await browser.close();
   }
 }
