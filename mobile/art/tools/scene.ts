@@ -58,7 +58,7 @@ function guiding(option: RouteOption, alongMeters: number): Moment {
       camera: { kind: "follow", zoom: GUIDANCE_ZOOM },
       routes: [{ option, chosen: true }],
       guiding: true,
-      turnPlate: turn && { lat: turn.lat, lng: turn.lng, text: turn.streetName },
+      turnPlate: turn && { ...turn, text: turn.streetName },
     },
     puck: puckOn(option, alongMeters),
   };

@@ -27,7 +27,7 @@ export function useTripScene(): TripScene | null {
   const turnPlate = useMemo(
     () =>
       step?.streetName && step.maneuver !== "arrive"
-        ? { lat: step.lat, lng: step.lng, text: step.streetName }
+        ? { lat: step.lat, lng: step.lng, pointIndex: step.pointIndex, text: step.streetName }
         : null,
     [step],
   );

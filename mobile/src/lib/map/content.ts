@@ -39,8 +39,8 @@ export interface MapContent {
   routes?: readonly MapRoute[];
   /** Fades the travelled line, and hides place pins and the names of the streets on the route. */
   guiding?: boolean;
-  /** The next street's name, on a plate above the turn. */
-  turnPlate?: (LatLng & { text: string }) | null;
+  /** The next street's name, on a plate by the turn at this point of the chosen route's line. */
+  turnPlate?: (LatLng & { text: string; pointIndex: number }) | null;
   destination?: LatLng | null;
   pins?: readonly Place[];
 }

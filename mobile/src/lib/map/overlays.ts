@@ -3,6 +3,7 @@ import type { Feature, FeatureCollection } from "geojson";
 import { lineOf, pointAt } from "../guidance/line";
 import { chosenRoute, type MapContent, type MapRoute } from "./content";
 import { collection, lineFeature, pointFeature } from "./geoJson";
+import { plateSide } from "./plateSide";
 import { plateSpots } from "./plateSpots";
 import { ROUTE_BANDS } from "./routeBands";
 import { SOURCES } from "./styleContract";
@@ -50,6 +51,12 @@ function timePlates(routes: readonly MapRoute[]): Feature[] {
   );
 }
 
+function streetPlate(route?: RouteOption, turn?: MapContent["turnPlate"]): Feature[] {
+  if (!route || !turn?.text) return [];
+  const side = plateSide(lineOf(route), turn.pointIndex);
+  return [pointFeature(turn, { text: shorten(turn.text), side })];
+}
+
 /** Everything drawn over the streets but the chosen route. What is unchanged is the same object. */
 export function createMarkings(): (content: MapContent) => Markings {
   const made = new Map<keyof Markings, { inputs: unknown[]; data: FeatureCollection }>();
@@ -79,10 +86,7 @@ export function createMarkings(): (content: MapContent) => Markings {
       [SOURCES.plates]: kept(
         SOURCES.plates,
         [...routes, turnPlate ?? {}].flatMap(Object.values),
-        () => [
-          ...timePlates(routes),
-          ...(turnPlate?.text ? [pointFeature(turnPlate, { text: shorten(turnPlate.text) })] : []),
-        ],
+        () => [...timePlates(routes), ...streetPlate(route, turnPlate)],
       ),
       [SOURCES.pins]: kept(SOURCES.pins, [...pins], () =>
         pins.map((pin) =>

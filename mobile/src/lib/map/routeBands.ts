@@ -6,9 +6,11 @@ import type { FeatureCollection } from "geojson";
 import { clamp, countUpTo, segmentAt, sliceLine, type MeasuredLine } from "../guidance/line";
 import { collection, lineFeature, NOTHING } from "./geoJson";
 
-export const ROUTE_BANDS = ["route-far", "route-middle", "route-near"] as const;
+/** In drawing order. The middle one touches both others, so it lies lowest. */
+export const ROUTE_BANDS = ["route-middle", "route-far", "route-near"] as const;
 
-export type RouteBands = Record<(typeof ROUTE_BANDS)[number], FeatureCollection>;
+export type RouteBand = (typeof ROUTE_BANDS)[number];
+type RouteBands = Record<RouteBand, FeatureCollection>;
 /** A band's features have a `part`, which tells the bright line from the faded one. */
 export type RoutePart = "ahead" | "behind";
 
@@ -16,6 +18,8 @@ type Stretch = [fromMeters: number, toMeters: number];
 
 const NEAR_METERS = 250;
 const NEAR_BANDS_PER_MIDDLE = 20;
+/** The near band has no caps, so it leaves this much of the route's end to the middle one. */
+const TIP_METERS = 2;
 
 /** One every NEAR_METERS or so, each halfway along a straight, where two bands join unseen. */
 function seamsOf(line: MeasuredLine): number[] {
@@ -30,7 +34,7 @@ function seamsOf(line: MeasuredLine): number[] {
     }
     seams.push((longest[0] + longest[1]) / 2);
   }
-  return [...seams, line.lengthMeters];
+  return [...seams, Math.max(0, line.lengthMeters - TIP_METERS)];
 }
 
 /** The line ahead is written backwards, so its marks and dashes hold still as it gets shorter. */
@@ -58,10 +62,11 @@ export const NO_BANDS: RouteBands = {
 /** Cuts a line at a distance, or leaves it whole for null. An unchanged band is the same object. */
 export function createRouteCutter(line: MeasuredLine): (alongMeters: number | null) => RouteBands {
   const seams = seamsOf(line);
+  const lastSeam = seams.length - 1;
   const whole: Stretch = [0, line.lengthMeters];
-  const made = new Map<keyof RouteBands, { key: string; data: FeatureCollection }>();
+  const made = new Map<RouteBand, { key: string; data: FeatureCollection }>();
 
-  function keptBand(id: keyof RouteBands, outer: Stretch, inner: Stretch): FeatureCollection {
+  function keptBand(id: RouteBand, outer: Stretch, inner: Stretch): FeatureCollection {
     const key = [outer, inner].join();
     const last = made.get(id);
     const data = last?.key === key ? last.data : band(line, outer, inner);
@@ -71,13 +76,14 @@ export function createRouteCutter(line: MeasuredLine): (alongMeters: number | nu
 
   return (alongMeters) => {
     if (alongMeters === null) {
-      return { ...NO_BANDS, "route-far": keptBand("route-far", whole, [0, 0]) };
+      return { ...NO_BANDS, "route-middle": keptBand("route-middle", whole, [0, 0]) };
     }
-    const cut = clamp(alongMeters, ...whole);
-    const index = Math.min(countUpTo(seams, cut), seams.length - 1) - 1;
+    const cut = clamp(alongMeters, 0, seams[lastSeam]);
+    const index = Math.min(countUpTo(seams, cut), lastSeam) - 1;
     const first = index - (index % NEAR_BANDS_PER_MIDDLE);
+    const next = first + NEAR_BANDS_PER_MIDDLE;
     const near: Stretch = [seams[index], seams[index + 1]];
-    const middle: Stretch = [seams[first], seams[first + NEAR_BANDS_PER_MIDDLE] ?? whole[1]];
+    const middle: Stretch = [seams[first], next < lastSeam ? seams[next] : whole[1]];
     return {
       "route-far": keptBand("route-far", whole, middle),
       "route-middle": keptBand("route-middle", middle, near),

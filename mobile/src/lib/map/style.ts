@@ -9,7 +9,7 @@ import type {
 import { clamp } from "../guidance/line";
 import { chosenRoute, type MapContent } from "./content";
 import { mix } from "./pose";
-import { ROUTE_BANDS, type RoutePart } from "./routeBands";
+import { ROUTE_BANDS, type RouteBand, type RoutePart } from "./routeBands";
 import { LAYERS, SOURCES } from "./styleContract";
 
 /** One picture's place in a sprite sheet, in the sheet's pixels. */
@@ -31,6 +31,11 @@ export interface LayerSettings {
 /** A region's bounds enclose its roads. Its sea is mapped this far beyond them. */
 const OFFSHORE_METERS = 3000;
 
+const ROUTE_PARTS = new Map<unknown, RoutePart>([
+  [SOURCES.route, "ahead"],
+  [SOURCES.travelled, "behind"],
+]);
+
 export function sourceOf(layer: LayerSpecification): string | undefined {
   return "source" in layer ? layer.source : undefined;
 }
@@ -49,33 +54,41 @@ function narrowed(
   return own ? ["all", own as ExpressionSpecification, test] : test;
 }
 
-/** A layer of the route, once for each band that the route is cut into. */
-function bandLayers(layer: LayerSpecification, part: RoutePart): LayerSpecification[] {
+/** A layer of the route, for one of the bands that the route is cut into. */
+function inBand(layer: LayerSpecification, source: RouteBand): LayerSpecification[] {
+  const part = ROUTE_PARTS.get(sourceOf(layer));
+  if (!part) return [];
   const filter = narrowed(layer, ["==", ["get", "part"], part]);
-  return ROUTE_BANDS.flatMap((source): LayerSpecification[] => {
-    const own = { id: `${layer.id}/${source}`, source, filter };
-    if (layer.type === "symbol") {
-      const turned = { "icon-rotate": part === "ahead" ? 180 : 0 };
-      return [{ ...layer, ...own, layout: { ...layer.layout, ...turned } }];
-    }
-    if (layer.type !== "line") return [];
-    // Caps overlap where two bands meet, which would show as a blot in a translucent line.
-    const translucent = layer.paint?.["line-opacity"] ?? layer.paint?.["line-blur"];
-    const capless = translucent === undefined ? {} : ({ "line-cap": "butt" } as const);
-    return [{ ...layer, ...own, layout: { ...layer.layout, ...capless } }];
-  });
+  const own = { id: `${layer.id}/${source}`, source, filter };
+  if (layer.type === "symbol") {
+    const turned = { "icon-rotate": part === "ahead" ? 180 : 0 };
+    return [{ ...layer, ...own, layout: { ...layer.layout, ...turned } }];
+  }
+  if (layer.type !== "line") return [];
+  // Only the lowest band has caps, which its neighbours cover. A translucent one would still show.
+  const translucent = layer.paint?.["line-opacity"] ?? layer.paint?.["line-blur"];
+  const capped = source === ROUTE_BANDS[0] && translucent === undefined;
+  return [
+    { ...layer, ...own, layout: { ...layer.layout, ...(!capped && { "line-cap": "butt" }) } },
+  ];
 }
 
-/** A world's layers as a map draws them. Without a region there are no streets to draw. */
+/**
+ * A world's layers as a map draws them. Without a region there are no streets to draw. The route's
+ * lines go band by band, because MapLibre masks the whole screen anew at each change of source.
+ */
 export function drawnLayers(
   style: StyleSpecification,
   tiles: TileJson | null,
 ): LayerSpecification[] {
+  const banded = (layers: LayerSpecification[]): LayerSpecification[] =>
+    ROUTE_BANDS.flatMap((band) => layers.flatMap((layer) => inBand(layer, band)));
+  const route = style.layers.filter((layer) => ROUTE_PARTS.has(sourceOf(layer)));
+  const lines = route.filter(({ type }) => type === "line");
   return style.layers.flatMap((layer) => {
-    const source = sourceOf(layer);
-    if (source === SOURCES.route) return bandLayers(layer, "ahead");
-    if (source === SOURCES.travelled) return bandLayers(layer, "behind");
-    return source === SOURCES.streets && !tiles ? [] : [layer];
+    if (lines.includes(layer)) return layer === lines.at(-1) ? banded(lines) : [];
+    if (route.includes(layer)) return banded([layer]);
+    return sourceOf(layer) === SOURCES.streets && !tiles ? [] : [layer];
   });
 }
 

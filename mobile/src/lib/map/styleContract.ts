@@ -12,7 +12,7 @@ export const SOURCES = {
   route: "route",
   /** Lines: from the route's end to a destination that is off the road. */
   lastLeg: "last-leg",
-  /** Points with `text`: the next street, and each route's time with its `id` and `chosen`. */
+  /** Points with `text`: the next street with `side`, and each route's time with `id` and `chosen`. */
   plates: "plates",
   /** Points with `id`, `category` and `label`: search results. */
   pins: "pins",

@@ -18,6 +18,7 @@ import { corridorOf, MAX_CORRIDOR_TILES } from "../corridor";
 import { lineFeature, NOTHING, pointFeature } from "../geoJson";
 import { mercator } from "../mercator";
 import { OVERLAY_IDS } from "../overlays";
+import { ROUTE_BANDS } from "../routeBands";
 import { drawnLayers, layerSettings, streetsSource } from "../style";
 import { answerTap } from "../taps";
 
@@ -42,6 +43,16 @@ describe("a world's layers", () => {
           [],
         );
       }
+    });
+
+    test(`${id} draws each source's lines in one run, with caps on the lowest band only`, () => {
+      const lines = drawnLayers(style, TILES).filter((layer) => layer.type === "line");
+      const runs = lines
+        .map(({ source }) => source)
+        .filter((source, index, all) => source !== all[index - 1]);
+      assert.deepEqual(runs, ["overview", "streets", "other-routes", "last-leg", ...ROUTE_BANDS]);
+      const upper = lines.filter(({ source }) => source === "route-far" || source === "route-near");
+      assert.deepEqual(new Set(upper.map(({ layout }) => layout?.["line-cap"])), new Set(["butt"]));
     });
 
     test(`${id} hides places and the route's street names only while guiding`, () => {

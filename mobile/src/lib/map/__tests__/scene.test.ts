@@ -170,6 +170,35 @@ describe("the route", () => {
     }
   });
 
+  test("keeps its tip in the band that has caps, right up to the arrival", () => {
+    const { sources } = play(guidingOn(CORNER), fixOn(CORNER, 1190));
+    const tip = sources["route-middle"].features.find(
+      ({ properties }) => properties.part === "ahead",
+    );
+    near(metersBetween(toLatLng(tip.geometry.coordinates[0]), fixOn(CORNER, Infinity)), 0, 0.01);
+  });
+
+  // prettier-ignore
+  const turns: [shape: string, side: string, ...legs: [number, number][]][] = [
+    ["turns square", "above", [90, 300]],
+    ["ends just round the corner", "right", [-90, 30]],
+    ["forks right", "left", [20, 300]],
+    ["forks left", "right", [-20, 300]],
+    ["turns right and doubles back", "left", [90, 60], [0, 45], [-90, 300]],
+    ["turns left and doubles back", "right", [-90, 60], [0, 45], [90, 300]],
+  ];
+  for (const [shape, side, ...legs] of turns) {
+    test(`is left clear by the next street's plate when it ${shape}`, () => {
+      for (const heading of [0, 135, 270]) {
+        const onward = legs.map(([turn, meters]): [number, number] => [heading + turn, meters]);
+        const route = routeBy(shape, [heading, 200], ...onward);
+        const turnPlate = { ...fixOn(route, 200), pointIndex: 10, text: "Quay Street" };
+        const [plate] = play({ ...guidingOn(route), turnPlate }, null).sources.plates.features;
+        assert.deepEqual(plate.properties, { text: "Quay Street", side });
+      }
+    });
+  }
+
   test("is joined to a destination only when that is off the road", () => {
     const end = fixOn(CORNER, Infinity);
     const player = play({ ...guidingOn(CORNER), destination: end }, null);
@@ -184,7 +213,7 @@ describe("the route", () => {
   });
 
   test("and every marking are cleared for a screen that has none", () => {
-    const turnPlate = { ...ORIGIN, text: "Quay Street" };
+    const turnPlate = { ...ORIGIN, pointIndex: 0, text: "Quay Street" };
     const player = play({ ...guidingOn(CORNER), destination: CAFE, pins: [CAFE], turnPlate }, null);
     player.run({ content: HOME });
     assert.deepEqual(
