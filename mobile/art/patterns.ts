@@ -16,9 +16,10 @@ export function resized({ width, height, markup }: Sprite, scale: number): Sprit
   };
 }
 
-/** A pattern's twin for zoom 16 and closer. */
-export function doubled(pattern: Sprite): Sprite {
-  return resized(pattern, 2);
+/** Each pattern, and its double-size twin "NAME-near" for zoom 16 and closer. */
+export function withDoubles(patterns: Record<string, Sprite>): Record<string, Sprite> {
+  const twins = Object.entries(patterns).map(([name, far]) => [`${name}-near`, resized(far, 2)]);
+  return { ...patterns, ...Object.fromEntries(twins) };
 }
 
 /** One mark in each square of a grid, shifted at random but never over the tile's edge. */

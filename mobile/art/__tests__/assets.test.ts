@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
 import { describe, test } from "node:test";
-import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
+import { featureFilter, validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
 import Pbf from "pbf";
 import sharp from "sharp";
 import wavefile from "wavefile";
@@ -76,6 +76,19 @@ for (const world of WORLDS) {
       );
     });
 
+    test("tunnels are drawn over the buildings' footprints", () => {
+      const footprints = style.layers.findLastIndex(
+        (layer) => layer.type === "fill" && layer["source-layer"] === "building",
+      );
+      const tunnel = { type: 2 as const, properties: { class: "major", level: "tunnel" } };
+      const tunnels = style.layers.findIndex(
+        (layer) =>
+          layer["source-layer"] === "road" &&
+          featureFilter(layer.filter).filter({ zoom: 15 }, tunnel),
+      );
+      assert.ok(tunnels > footprints);
+    });
+
     test("the sprite sheet holds exactly the images that the style names", () => {
       assert.deepEqual(Object.keys(spriteIndex).sort(), imagesNamed(style));
     });
@@ -141,6 +154,20 @@ for (const world of WORLDS) {
     });
   });
 }
+
+test("Elderchart's pale patterns have no solid edge to bleed beside a ship", async () => {
+  const index = readJson("worlds/elderchart/sprites.json");
+  for (const name of ["meadow", "sand", "furrows"]) {
+    const { x: left, y: top, height } = index[name];
+    const edge = sharp(read("worlds/elderchart/sprites.png")).extract({
+      left,
+      top,
+      width: 1,
+      height,
+    });
+    assert.equal(Math.max(...(await edge.extractChannel("alpha").raw().toBuffer())), 0, name);
+  }
+});
 
 test("the support check notices what only the browser can draw", () => {
   const layer = {

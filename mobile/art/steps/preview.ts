@@ -5,7 +5,7 @@ import { photograph } from "../tools/mapCamera";
 import { parseView } from "../tools/view";
 
 /** The same corner of the sample town for every world, so that the picker compares like with like. */
-const SCENE = "size=360,450&zoom=14.7&at=44.1620,-1.3160&from=44.1589,-1.3128&to=44.1646,-1.3140";
+const SCENE = "size=360,450&zoom=14.7&at=44.1616,-1.3160&from=44.1589,-1.3128&to=44.1646,-1.3140";
 
 export async function buildPreview({ world, art }: WorldSource, api: string): Promise<void> {
   const [picture] = await photograph(world.id, art, [parseView(SCENE, api)]);

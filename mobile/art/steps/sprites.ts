@@ -12,7 +12,7 @@ export interface SpriteSheet {
   index: Record<string, unknown>;
 }
 
-export function spritesOf(art: WorldArt): Record<string, Sprite> {
+function spritesOf(art: WorldArt): Record<string, Sprite> {
   return { [ONE_WAY_SPRITE]: oneWaySprite(art.map.roads), ...art.sprites };
 }
 

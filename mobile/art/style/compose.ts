@@ -11,7 +11,7 @@ import { labelLayers } from "./labels";
 import { type Layer, strokes } from "./layers";
 import { markerLayers, nightLayer, routeLayers } from "./overlays";
 import { overviewLayers } from "./overview";
-import { lowWayLayers, streetLayers, streetPass } from "./roads";
+import { lowWayLayers, showThroughLayers, streetLayers } from "./roads";
 import { sceneryLayers } from "./scenery";
 
 function emptySource(name: string): SourceSpecification {
@@ -31,7 +31,7 @@ function drawOrder(design: MapDesign): Record<string, Layer[]> {
     edge: strokes("region", design.uncharted.edge, { taper: TAPERS.route }),
     standing: design.standing,
     scenery: sceneryLayers(design.scenery),
-    through: streetPass(design.roads, "over"),
+    through: showThroughLayers(design.roads),
     night: [nightLayer(design)],
     route: routeLayers(design),
     labels: labelLayers(design),

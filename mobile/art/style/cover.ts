@@ -1,5 +1,5 @@
 import { byField, CLOSE_ZOOM, is } from "./expressions";
-import { fill, type Layer, type Scope } from "./layers";
+import { type Layer, type Scope, wash } from "./layers";
 
 /**
  * Land cover in the patterns "sand", "furrows" and `green`, and their "-near" twins. Woods take
@@ -13,9 +13,9 @@ export function patternedCover(green: string, wood?: string): Layer[] {
       farm: `furrows${suffix}`,
       ...(wood && { wood: wood + suffix }),
     };
-    return fill(
+    return wash(
       "cover",
-      { "fill-pattern": byField("kind", others, green + suffix), "fill-antialias": false },
+      { "fill-pattern": byField("kind", others, green + suffix) },
       { ...zooms, filter: ["!", is("kind", "urban")] },
     );
   };

@@ -18,8 +18,8 @@ export interface RoadLook {
   surface: Stroke[];
   /** Centre lines, ruts or beads. */
   markings?: Stroke[];
-  /** Drawn above standing scenery, so that a street shows through whatever hides it. */
-  over?: Stroke[];
+  /** Drawn faintly above the scenery from zoom 16, so that a street shows through what hides it. */
+  over: Stroke;
 }
 
 export interface RoadDesign {
@@ -70,7 +70,7 @@ export interface Lettering {
   plate?: string;
 }
 
-export type LabelKind =
+type LabelKind =
   "street" | "town" | "district" | "park" | "water" | "houseNumber" | "pin" | "plate";
 
 /** What is a world's own about its map, in the order it is drawn. */

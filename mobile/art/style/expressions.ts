@@ -78,3 +78,8 @@ export function byField<T extends string | number | Expression>(
 export function byVariant(values: readonly string[] | readonly number[]): Expression {
   return match(["%", ["get", "variant"], values.length], [...values.entries()], values[0]);
 }
+
+/** Numbers or colours that blend from one depth band to another, out to sea. */
+export function byDepth(...stops: [band: number, value: number | string][]): Expression {
+  return ["interpolate", ["linear"], ["get", "band"], ...stops.flat()] as Expression;
+}

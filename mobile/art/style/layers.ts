@@ -66,6 +66,11 @@ export function fill(data: Data, paint: FillLayerSpecification["paint"], scope: 
   return { type: "fill", ...from(data), ...scope, paint };
 }
 
+/** A fill with no smoothed edge, which saves a pass. For ground, and whatever a line goes round. */
+export function wash(data: Data, paint: FillLayerSpecification["paint"], scope?: Scope): Layer {
+  return fill(data, { ...paint, "fill-antialias": false }, scope);
+}
+
 export function line(
   data: Data,
   paint: LineLayerSpecification["paint"],

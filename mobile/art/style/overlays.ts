@@ -1,7 +1,9 @@
+import type { PlateSide } from "@/lib/map/plateSide";
 import { puckScale } from "@/lib/map/style";
 import { LAYERS, SOURCES } from "@/lib/map/styleContract";
 import type { Lettering, MapDesign } from "./design";
 import {
+  byField,
   byZoom,
   type Expression,
   farAndNear,
@@ -75,17 +77,24 @@ function placePins(style: Lettering): Layer {
 /** A route's time sits close to its line; the next street's name stands well clear of the turn. */
 function plates(style: Lettering): Layer {
   // An offset is in screen points. A translation would shrink under pitch, onto the turn.
-  const above = (points: number): Expression => [
+  const offset = (...points: [across: number, down: number]): Expression => [
     "literal",
-    [0, -Math.round((points / style.size) * 10) / 10],
+    points.map((length) => Math.round((length / style.size) * 10) / 10),
   ];
+  const bySide = <T extends string | number | Expression>(
+    table: Record<PlateSide, T>,
+  ): Expression => byField("side", table, table.above);
   const passedOver: Expression = ["==", ["get", "chosen"], false];
   const raised: SymbolLook = {
     layout: {
       "text-size": ["case", passedOver, Math.round(style.size * 0.86), style.size],
-      "text-max-width": 16,
-      "text-anchor": "bottom",
-      "text-offset": farAndNear(above(12), above(25)),
+      // Beside the turn there is only half a screen, so a long name wraps.
+      "text-max-width": bySide({ above: 16, left: 8, right: 8 }),
+      "text-anchor": bySide({ above: "bottom", left: "right", right: "left" }),
+      "text-offset": farAndNear(
+        bySide({ above: offset(0, -12), left: offset(-30, 0), right: offset(30, 0) }),
+        bySide({ above: offset(0, -25), left: offset(-40, 0), right: offset(40, 0) }),
+      ),
       "icon-allow-overlap": true,
       "text-allow-overlap": true,
     },

@@ -1,6 +1,6 @@
 import { SOURCES } from "@/lib/map/styleContract";
 import type { Lettering, MapDesign, Wash } from "./design";
-import { byZoom, type Expression, is, type Taper } from "./expressions";
+import { byZoom, CLOSE_ZOOM, type Expression, is, type Taper } from "./expressions";
 import { background, fill, type Layer, type Scope, strokes, symbol } from "./layers";
 import { lettered } from "./lettering";
 import { ornamentLayers, standingPictures } from "./scenery";
@@ -22,11 +22,12 @@ function only(kind: OverviewKind, maxzoom = GONE_ZOOM): Scope {
 }
 
 function flood({ color, pattern }: Wash, zooms: Scope, opacity?: Expression): Layer[] {
-  const paints = [
-    { "background-color": color },
-    ...(pattern ? [{ "background-pattern": pattern }] : []),
-  ];
-  return paints.map((paint) => background({ ...paint, "background-opacity": opacity }, zooms));
+  const shared = { "background-opacity": opacity };
+  const plain = background({ ...shared, "background-color": color }, zooms);
+  if (!pattern) return [plain];
+  // At street level the region hides the pattern, which would still cost a whole screen's pass.
+  const patternZooms = { maxzoom: CLOSE_ZOOM, ...zooms };
+  return [plain, background({ ...shared, "background-pattern": pattern }, patternZooms)];
 }
 
 function names(style: Lettering, kind: OverviewKind): Layer {

@@ -2,7 +2,7 @@ import type { RoadClass } from "@elseway/shared";
 import { stroked } from "@/worlds/svg";
 import type { Sprite } from "../types";
 import type { RoadDesign, RoadLook } from "./design";
-import { type Expression, is, pairOf, TAPERS } from "./expressions";
+import { CLOSE_ZOOM, type Expression, is, pairOf, TAPERS } from "./expressions";
 import { type Layer, type Stroke, strokes, type StrokeScope, symbol } from "./layers";
 
 type Street = "minor" | "major";
@@ -67,22 +67,22 @@ function body({ casing, surface }: RoadLook): Stroke[] {
   return [...casing, ...surface];
 }
 
+/** These are drawn over the footprints, or a tunnel under a town would be lost among them. */
 function tunnels(roads: RoadDesign): Layer[] {
   return STREETS.flatMap((street) => {
     const [home, guidance] = breadth(body(roads[street]));
     const width: [number, number] = [home * 0.7, guidance * 0.8];
     const pens: Stroke[] = [
-      { color: roads.tunnel.fill, width, opacity: 0.5, cap: "butt" },
+      { color: roads.tunnel.fill, width, opacity: 0.6, cap: "butt" },
       { color: roads.tunnel.edge, width: [1, 2], gap: width, dash: [3, 2] },
     ];
     return draw(street, pens, is("level", "tunnel"));
   });
 }
 
-/** Everything below the buildings: tunnels, ferries, paths, alleys and rail. */
+/** Everything below the buildings: ferries, paths, alleys and rail. */
 export function lowWayLayers(roads: RoadDesign): Layer[] {
   return [
-    ...tunnels(roads),
     ...draw("ferry", roads.ferry),
     // Walkers need to see an underpass, but a metro or a garage would only clutter the streets.
     ...WAYS.flatMap((way) =>
@@ -91,8 +91,14 @@ export function lowWayLayers(roads: RoadDesign): Layer[] {
   ];
 }
 
-export function streetPass(roads: RoadDesign, pass: keyof RoadLook): Layer[] {
+function streetPass(roads: RoadDesign, pass: Exclude<keyof RoadLook, "over">): Layer[] {
   return STREETS.flatMap((street) => draw(street, roads[street][pass], IN_THE_OPEN));
+}
+
+export function showThroughLayers(roads: RoadDesign): Layer[] {
+  return STREETS.flatMap((street) =>
+    draw(street, [{ ...roads[street].over, cap: "butt", minzoom: CLOSE_ZOOM }], IN_THE_OPEN),
+  );
 }
 
 /** Bridges are drawn again over what they cross. Square ends let them join the road unseen. */
@@ -139,5 +145,10 @@ function oneWayArrows(): Layer {
 
 export function streetLayers(roads: RoadDesign): Layer[] {
   const passes = ["under", "casing", "surface", "markings"] as const;
-  return [...passes.flatMap((pass) => streetPass(roads, pass)), ...bridges(roads), oneWayArrows()];
+  return [
+    ...tunnels(roads),
+    ...passes.flatMap((pass) => streetPass(roads, pass)),
+    ...bridges(roads),
+    oneWayArrows(),
+  ];
 }

@@ -3,7 +3,7 @@ import type { SvgMarkup } from "./types";
 
 /** Small builders for the markup that worlds draw with. */
 
-export type Attributes = Record<string, string | number | undefined>;
+type Attributes = Record<string, string | number | undefined>;
 
 function short(value: string | number): string | number {
   return typeof value === "number" ? Math.round(value * 100) / 100 : value;
@@ -18,6 +18,14 @@ export function element(tag: string, attributes: Attributes, ...children: SvgMar
 
 export function group(attributes: Attributes, ...children: SvgMarkup[]): SvgMarkup {
   return element("g", attributes, ...children);
+}
+
+export function moved([x, y]: Point, scale: number, ...parts: SvgMarkup[]): SvgMarkup {
+  return group({ transform: `translate(${x} ${y}) scale(${scale})` }, ...parts);
+}
+
+export function placed(x: number, y: number, ...parts: SvgMarkup[]): SvgMarkup {
+  return moved([x, y], 1, ...parts);
 }
 
 export function filled(d: string, fill: string, more: Attributes = {}): SvgMarkup {
@@ -102,6 +110,18 @@ export function starPath(centre: Point, outer: number, inner = outer * 0.42, tip
       polar(centre, index % 2 ? inner : outer, (index * 180) / tips),
     ),
   );
+}
+
+/** How far out part of a cog's tooth lies, and how many degrees it spreads to each side. */
+type ToothEdge = [radius: number, degrees: number];
+
+export function cogPath(centre: Point, teeth: number, root: ToothEdge, tip: ToothEdge): string {
+  const corners = Array.from({ length: teeth }, (_, tooth) =>
+    [root, tip, tip, root].map(([radius, degrees], corner) =>
+      polar(centre, radius, (tooth * 360) / teeth + (corner < 2 ? -degrees : degrees)),
+    ),
+  );
+  return polygonPath(corners.flat());
 }
 
 /** Places markup drawn pointing up, with its base at 0,0, as the head of a stroke. */

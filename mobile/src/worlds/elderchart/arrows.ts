@@ -1,6 +1,6 @@
 import { type ArrowBuild, ghostLines, silhouette } from "../arrowParts";
 import type { ArrowShape, ArrowStroke } from "../arrowShapes";
-import { atHead, filled, group, linePath, stroked } from "../svg";
+import { atHead, filled, group, linePath, moved, stroked } from "../svg";
 import type { ArrowVariant, Ink, SvgMarkup } from "../types";
 import { CRIMSON, GOLD, OLD_GOLD, PALE_GOLD } from "./palette";
 import { goldLeaf, LEAF, lozengePath } from "./tooling";
@@ -14,11 +14,7 @@ function tendrils({ shaft: [[x, y]] }: ArrowStroke, weight: number): SvgMarkup {
   const vine =
     stroked("M5-9C9-15 20-14 20-23c0-6-8-7-9-2-.5 3 3.5 4 4.5 1.5", GOLD, 1.7) +
     filled("M11-13q6-2.5 9 2.5-6 2-9-2.5Z", OLD_GOLD);
-  return group(
-    { transform: `translate(${x} ${y}) scale(${weight})` },
-    vine,
-    group({ transform: "scale(-1 1)" }, vine),
-  );
+  return moved([x, y], weight, vine, group({ transform: "scale(-1 1)" }, vine));
 }
 
 function ferrule({ shaft: [[x, y]] }: ArrowStroke, weight: number): SvgMarkup {

@@ -1,6 +1,6 @@
 import { type ArrowBuild, ghostLines, silhouette } from "../arrowParts";
 import type { ArrowShape, ArrowStroke } from "../arrowShapes";
-import { atHead, filled, group, stroked } from "../svg";
+import { atHead, filled, group, moved, stroked } from "../svg";
 import type { ArrowVariant, Ink, SvgMarkup } from "../types";
 import { CREAM, SOOT, STAIN, TAN } from "./palette";
 
@@ -12,8 +12,9 @@ const LIGHTEST_WEIGHT = 0.8;
 const FEATHER_RED = "#E0492F";
 
 function feathers({ shaft: [[x, y]] }: ArrowStroke, weight: number): SvgMarkup {
-  return group(
-    { transform: `translate(${x} ${y}) scale(${weight})` },
+  return moved(
+    [x, y],
+    weight,
     filled("M0-30 19-16V7L0-7-19 7V-16Z", FEATHER_RED, OUTLINE),
     filled("M0-21.5 18-8.2v6L0-15.5-18-2.2v-6Z", CREAM),
   );

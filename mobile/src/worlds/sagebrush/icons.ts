@@ -1,6 +1,5 @@
-import { polar } from "../arrowShapes";
 import { ICON_LINES } from "../iconLines";
-import { boxPath, circlePath, filled, polygonPath, spokesPath, starPath, stroked } from "../svg";
+import { boxPath, circlePath, cogPath, filled, spokesPath, starPath, stroked } from "../svg";
 import type { IconName, Ink, SvgMarkup } from "../types";
 import { BRASS, INK, RED, STAIN } from "./palette";
 
@@ -18,15 +17,6 @@ interface Woodcut {
 }
 
 const HORN = "M2 9h4l6.5-5v16L6 15H2Z";
-
-function cogPath(): string {
-  const teeth = Array.from({ length: 8 }, (_, tooth) =>
-    [-14, -9, 9, 14].map((turn) =>
-      polar([12, 12], Math.abs(turn) > 9 ? 8.2 : 11.2, tooth * 45 + turn),
-    ),
-  );
-  return polygonPath(teeth.flat());
-}
 
 const WOODCUTS: Partial<Record<IconName, Woodcut>> = {
   food: {
@@ -122,7 +112,7 @@ const WOODCUTS: Partial<Record<IconName, Woodcut>> = {
     hairlines: spokesPath([12, 14], 5.8, 7.5, 12),
   },
   settings: {
-    block: cogPath(),
+    block: cogPath([12, 12], 8, [8.2, 14], [11.2, 9]),
     cuts: circlePath(12, 12, 5.6) + circlePath(12, 12, 3),
     spot: circlePath(12, 12, 2.5),
   },

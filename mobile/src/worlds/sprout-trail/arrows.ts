@@ -1,9 +1,9 @@
 import { type ArrowBuild, ghostLines, silhouette } from "../arrowParts";
 import { type ArrowShape, type Point, polar } from "../arrowShapes";
-import { circlePath, filled, group, linePath, stroked } from "../svg";
+import { circlePath, filled, group, linePath, moved, stroked } from "../svg";
 import type { ArrowVariant, Ink, SvgMarkup } from "../types";
 import { JAM, NAVY, WHITE } from "./palette";
-import { gloss, moved } from "./shapes";
+import { gloss } from "./shapes";
 
 const CORE: ArrowBuild = { shaftWidth: 12, headLength: 24, headWidth: 41 };
 /** Grown round the core, which blunts every corner. */

@@ -1,9 +1,18 @@
 import type { Point } from "../arrowShapes";
-import { boxPath, circlePath, filled, noise, repeat, stroked, verticalGradient } from "../svg";
+import {
+  boxPath,
+  circlePath,
+  filled,
+  moved,
+  noise,
+  repeat,
+  stroked,
+  verticalGradient,
+} from "../svg";
 import type { SvgMarkup } from "../types";
 import { INKS } from "./inks";
 import { CREAM, WHITE } from "./palette";
-import { moved, puffPath, ROUND } from "./shapes";
+import { puffPath, ROUND } from "./shapes";
 
 const HILLS_HEIGHT = 190;
 const CLOUD_GAP = 120;

@@ -1,6 +1,5 @@
-import { polar } from "../arrowShapes";
 import { ICON_LINES } from "../iconLines";
-import { boxPath, circlePath, filled, group, polygonPath, starPath, stroked } from "../svg";
+import { boxPath, circlePath, cogPath, filled, group, starPath, stroked } from "../svg";
 import type { IconName, Ink, SvgMarkup } from "../types";
 import {
   APPLE,
@@ -27,16 +26,6 @@ interface Sticker {
 }
 
 const SPEAKER = "M4 9h3l4.5-4v14L7 15H4a1.5 1.5 0 0 1-1.5-1.5v-3A1.5 1.5 0 0 1 4 9Z";
-
-function cogPath(): string {
-  const teeth = [0, 60, 120, 180, 240, 300].flatMap((degrees) => [
-    polar([12, 12], 7.3, degrees - 21),
-    polar([12, 12], 10.2, degrees - 12),
-    polar([12, 12], 10.2, degrees + 12),
-    polar([12, 12], 7.3, degrees + 21),
-  ]);
-  return polygonPath(teeth);
-}
 
 const STICKERS: Partial<Record<IconName, Sticker>> = {
   food: {
@@ -157,7 +146,7 @@ const STICKERS: Partial<Record<IconName, Sticker>> = {
   },
   settings: {
     patches: [
-      [cogPath(), LILAC],
+      [cogPath([12, 12], 6, [7.3, 21], [10.2, 12]), LILAC],
       [circlePath(12, 12, 3.2), WHITE],
     ],
   },

@@ -1,5 +1,5 @@
 import { type Point, polar } from "../arrowShapes";
-import { filled, group, repeat, stroked } from "../svg";
+import { filled, moved, repeat, stroked } from "../svg";
 import type { SvgMarkup } from "../types";
 import { LEAF, NAVY, WHITE } from "./palette";
 
@@ -10,10 +10,6 @@ export const ROUND = { "stroke-linecap": "round", "stroke-linejoin": "round" };
 /** Two seed leaves on a stalk, 20 across and 13 high, growing from 0,0. */
 export const SPROUT =
   "M0 0V-5M0-4.5C-6-3-9.5-6-9.5-10.5-4-12-.5-9 0-4.5ZM0-5.5C0-11 4.5-14 10.5-13 10.5-7 6-4 0-5.5Z";
-
-export function moved([x, y]: Point, scale: number, ...parts: SvgMarkup[]): SvgMarkup {
-  return group({ transform: `translate(${x} ${y}) scale(${scale})` }, ...parts);
-}
 
 export function sprout(foot: Point, scale: number, nib = 1.8): SvgMarkup {
   const outline = { ...ROUND, stroke: NAVY, "stroke-width": nib / scale };

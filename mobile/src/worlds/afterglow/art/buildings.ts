@@ -54,13 +54,17 @@ export const FOOTPRINTS: Layer[] = [
   ),
 ];
 
-/** Walls of lit windows, then a bright cap under a smaller dark one, which leaves a rim. */
+/**
+ * A dark roof on a wider bright cap, which leaves a rim, on walls of lit windows. They are drawn from
+ * the top down, so that the depth test spares the work of painting what is covered.
+ */
 export const TOWERS: Layer[] = [
   extrusion(
-    "building",
+    "roof",
     {
-      "fill-extrusion-pattern": byVariant(["wall-violet", "wall-cyan", "wall-magenta"]),
-      "fill-extrusion-height": TOP,
+      "fill-extrusion-color": byVariant(["#120D36", "#0B153C", "#1C0B32"]),
+      "fill-extrusion-base": TOP,
+      "fill-extrusion-height": ["+", TOP, 0.8],
     },
     CLOSE,
   ),
@@ -75,11 +79,10 @@ export const TOWERS: Layer[] = [
     CLOSE,
   ),
   extrusion(
-    "roof",
+    "building",
     {
-      "fill-extrusion-color": byVariant(["#120D36", "#0B153C", "#1C0B32"]),
-      "fill-extrusion-base": TOP,
-      "fill-extrusion-height": ["+", TOP, 0.8],
+      "fill-extrusion-pattern": byVariant(["wall-violet", "wall-cyan", "wall-magenta"]),
+      "fill-extrusion-height": TOP,
     },
     CLOSE,
   ),

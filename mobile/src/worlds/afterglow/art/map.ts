@@ -1,13 +1,7 @@
 import { patternedCover } from "../../../../art/style/cover";
 import type { Lettering, MapDesign } from "../../../../art/style/design";
-import {
-  byField,
-  byZoom,
-  type Expression,
-  farAndNear,
-  is,
-} from "../../../../art/style/expressions";
-import { fill, type Layer, strokes } from "../../../../art/style/layers";
+import { byDepth, byZoom, farAndNear, is } from "../../../../art/style/expressions";
+import { type Layer, strokes, wash } from "../../../../art/style/layers";
 import { BLUSH, CYAN, ICE, MAGENTA, NIGHT, TEXT, TEXT_DIM, VIOLET, WHITE } from "../palette";
 import { FOOTPRINTS, TOWERS } from "./buildings";
 import { WATER } from "./patterns";
@@ -24,22 +18,21 @@ const SIGN: Lettering = {
   tracking: 0.08,
 };
 
-const FADING_OUTWARD: Expression = ["interpolate", ["linear"], ["get", "band"], 1, 0.6, 8, 0.1];
+const FADING_OUTWARD = byDepth([1, 0.6], [8, 0.1]);
 
 const TERRAIN: Layer[] = [
-  fill("region", { "fill-pattern": farAndNear("grid", "grid-near"), "fill-antialias": false }),
-  fill(
+  wash("region", { "fill-pattern": farAndNear("grid", "grid-near") }),
+  wash(
     "cover",
     {
       "fill-color": "#2A1068",
       "fill-opacity": byZoom([10, 0.4], [14, 0]),
-      "fill-antialias": false,
     },
     { filter: is("kind", "urban"), maxzoom: 14 },
   ),
   ...patternedCover("mesh"),
   ...strokes("waterway", [{ color: "#1596C2", width: [1.2, 4] }]),
-  fill("water", { "fill-pattern": farAndNear("water", "water-near"), "fill-antialias": false }),
+  wash("water", { "fill-pattern": farAndNear("water", "water-near") }),
   ...strokes("depth", [
     { color: "#1BB4E6", width: [0.8, 1.4], opacity: FADING_OUTWARD, minzoom: 11 },
   ]),

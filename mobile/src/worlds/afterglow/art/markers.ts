@@ -1,4 +1,5 @@
 import type { Category } from "@elseway/shared";
+import { pinSprites } from "../../../../art/figures";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
 import { circlePath, element, filled, group, stroked } from "../../svg";
 import { SIGNS } from "../icons";
@@ -60,9 +61,5 @@ export const MARKERS: Record<RequiredSprite, Sprite> = {
   destination: destination(),
   plate: plate(),
   "route-mark": { width: 14, height: 18, markup: filled("M1 1h5l7 8-7 8H1l7-8Z", NIGHT) },
-  "pin-food": pin("food"),
-  "pin-coffee": pin("coffee"),
-  "pin-bar": pin("bar"),
-  "pin-grocery": pin("grocery"),
-  "pin-other": pin("other"),
+  ...pinSprites(pin),
 };

@@ -1,4 +1,4 @@
-import { doubled, tile } from "../../../../art/patterns";
+import { tile, withDoubles } from "../../../../art/patterns";
 import type { Sprite } from "../../../../art/types";
 import { boxPath, circlePath, filled, noise, repeat, stroked } from "../../svg";
 import { BLUSH, CYAN, GRID, ICE, MAGENTA, NIGHT, VIOLET } from "../palette";
@@ -42,16 +42,7 @@ const sand = tile(32, "#1F0F33", filled(grains, "#E0569F", { "fill-opacity": 0.7
 const water = scanlines();
 
 export const PATTERNS: Record<string, Sprite> = {
-  grid,
-  mesh,
-  furrows,
-  sand,
-  water,
-  "grid-near": doubled(grid),
-  "mesh-near": doubled(mesh),
-  "furrows-near": doubled(furrows),
-  "sand-near": doubled(sand),
-  "water-near": doubled(water),
+  ...withDoubles({ grid, mesh, furrows, sand, water }),
   uncharted: tile(32, "#060414", stroked("M13 16h6M16 13v6", "#2B2270", 0.8)),
   "city-lights": tile(8, "#120A34", filled(circlePath(4, 4, 0.7), "#3B2A94")),
   "wall-violet": wall("#140F42", [VIOLET, VIOLET, "#9F94FF", "#FFC46B"], 11),

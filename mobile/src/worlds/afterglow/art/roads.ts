@@ -15,12 +15,14 @@ function motorwayOr(motorway: string, major: string): Expression {
   return ["case", is("class", "motorway"), motorway, major];
 }
 
+const GLOW = motorwayOr("#FF5A3D", MAGENTA);
+
 /** Twin tubes over a wide blur. From far off the pair closes up into one line of light. */
 export const ROADS: RoadDesign = {
   major: {
     under: [
       {
-        color: motorwayOr("#FF5A3D", MAGENTA),
+        color: GLOW,
         width: [26, 68],
         blur: [12, 22],
         opacity: byZoom([12.5, 0.28], [14.5, 0.6]),
@@ -44,8 +46,8 @@ export const ROADS: RoadDesign = {
         opacity: byZoom([13, 0], [13.6, 1]),
       },
     ],
-    markings: [{ color: MAGENTA, width: [0.6, 1.6], dash: [5, 6], minzoom: CLOSE_ZOOM }],
-    over: [{ color: MAGENTA, width: [4.8, 30], opacity: 0.2, cap: "butt", minzoom: CLOSE_ZOOM }],
+    markings: [{ color: GLOW, width: [0.6, 1.6], dash: [5, 6], minzoom: CLOSE_ZOOM }],
+    over: { color: GLOW, width: [4.8, 30], opacity: 0.2 },
   },
   minor: {
     under: [
@@ -63,7 +65,7 @@ export const ROADS: RoadDesign = {
       },
     ],
     markings: [{ color: BLUE, width: [0.4, 1], dash: [5, 6], minzoom: CLOSE_ZOOM }],
-    over: [{ color: BLUE, width: [2.6, 19], opacity: 0.26, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: { color: BLUE, width: [2.6, 19], opacity: 0.26 },
   },
   service: [{ color: ["case", is("class", "pedestrian"), "#4A42B8", "#2C2480"], width: [1.1, 6] }],
   path: [{ color: "#23858F", width: [0.7, 1.8], dash: [3, 2.5] }],

@@ -7,7 +7,7 @@ import {
   type Expression,
   is,
 } from "../../../../art/style/expressions";
-import { extrusion, fill, type Layer } from "../../../../art/style/layers";
+import { extrusion, fill, type Layer, wash } from "../../../../art/style/layers";
 import type { Sprite } from "../../../../art/types";
 import { GLASS, MOSS, SCARLET, TIMBER, WHITE } from "../palette";
 import { painted, strip } from "../pixels";
@@ -87,11 +87,18 @@ function leaves(tree: keyof typeof LEAVES, remainders: number[]): Cladding {
   return { name: `leaves-${tree}`, tile, filter: share("leaves", remainders, 14) };
 }
 
+function masonry(kind: "wall" | "roof", draw: (style: Style) => Sprite): Cladding[] {
+  return (Object.keys(MASONRY) as Style[]).map((style, index, { length }) => ({
+    name: `${kind}-${style}`,
+    tile: draw(style),
+    filter: share(kind, [index], length),
+  }));
+}
+
+/** Roofs come first, so that the depth test spares the work of painting the walls' tops. */
 const CLADDINGS: Cladding[] = [
-  ...(Object.keys(MASONRY) as Style[]).flatMap((style, index, { length }) => [
-    { name: `wall-${style}`, tile: wall(style), filter: share("wall", [index], length) },
-    { name: `roof-${style}`, tile: roof(style), filter: share("roof", [index], length) },
-  ]),
+  ...masonry("roof", roof),
+  ...masonry("wall", wall),
   leaves("oak", [0, 2, 4, 6, 10, 12]),
   leaves("birch", [1, 5, 8, 11]),
   leaves("pine", [3, 7, 13]),
@@ -125,7 +132,7 @@ function stacked(look: Parameters<typeof extrusion>[1], filter: Expression): Lay
   );
 }
 
-const PEAK_COLOR = byVariant(Object.values(MASONRY).map((masonry) => lit(masonry.roof, 1.06)));
+const PEAK_COLOR = byVariant(Object.values(MASONRY).map((colors) => lit(colors.roof, 1.06)));
 
 export const CUBES: Layer[] = [
   stacked(
@@ -144,12 +151,11 @@ export const FOOTPRINTS: Layer[] = [
     { "fill-color": "#C9C3A4", "fill-opacity": byZoom([17.4, 0], [18, 0.6]) },
     { minzoom: 17.4 },
   ),
-  fill(
+  wash(
     "cube",
     {
       "fill-color": "#12300F",
       "fill-opacity": 0.22,
-      "fill-antialias": false,
       "fill-translate": byZoom([CLOSE_ZOOM, ["literal", [3, 1]]], [18, ["literal", [12, 4]]]),
       "fill-translate-anchor": "viewport",
     },

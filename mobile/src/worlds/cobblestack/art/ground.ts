@@ -7,7 +7,7 @@ import {
   HOME_ZOOM,
   is,
 } from "../../../../art/style/expressions";
-import { fill, type Layer, line, strokes } from "../../../../art/style/layers";
+import { type Layer, line, strokes, wash } from "../../../../art/style/layers";
 import type { Sprite } from "../../../../art/types";
 import { filled, noise, repeat } from "../../svg";
 import type { SvgMarkup } from "../../types";
@@ -87,8 +87,8 @@ export const GROUND_SPRITES: Record<string, Sprite> = {
 function ground(...kinds: CellKind[]): Layer[] {
   return kinds.map((kind) => {
     const pattern: Expression = ["step", ["zoom"], kind, GUIDANCE_ZOOM, `${kind}-near`];
-    const paint = { "fill-pattern": pattern, "fill-antialias": false };
-    return fill("cell", paint, { filter: is("kind", kind) });
+    const paint = { "fill-pattern": pattern };
+    return wash("cell", paint, { filter: is("kind", kind) });
   });
 }
 
@@ -105,15 +105,14 @@ function bank(): Layer[] {
   } as const;
   const earth = {
     "fill-color": EARTH,
-    "fill-antialias": false,
     "fill-translate": drop,
     "fill-translate-anchor": "viewport",
   } as const;
-  return [line("cell", surf, { filter }), fill("cell", earth, { filter })];
+  return [line("cell", surf, { filter }), wash("cell", earth, { filter })];
 }
 
 export const TERRAIN: Layer[] = [
-  fill("region", { "fill-color": GROUNDS.grass, "fill-antialias": false }),
+  wash("region", { "fill-color": GROUNDS.grass }),
   ...ground("shallow"),
   ...bank(),
   ...ground("sand", "grass", "park", "wood", "farm", "verge"),

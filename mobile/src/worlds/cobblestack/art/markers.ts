@@ -1,3 +1,5 @@
+import type { Category } from "@elseway/shared";
+import { pinSprites } from "../../../../art/figures";
 import { resized } from "../../../../art/patterns";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
 import { filled, group } from "../../svg";
@@ -70,7 +72,8 @@ function sprite(rows: Bitmap, scale: number, colors = PAINTS): Sprite {
 }
 
 /** A slate in a white frame, on a stepped point. */
-function pin(picture: Bitmap): Sprite {
+function pin(category: Category): Sprite {
+  const picture = PICTURES[category === "other" ? "place" : category];
   const markup = [
     filled(notched(0, 0, 30, 30, 1.5) + block(9.5, 29, 11, 3.5) + block(12, 32, 6, 3), COAL),
     filled(block(1.5, 1.5, 27) + block(11, 28, 8, 3) + block(13.5, 30, 3, 3.5), WHITE),
@@ -104,9 +107,5 @@ export const MARKERS: Record<RequiredSprite, Sprite> & Record<string, Sprite> = 
   signboard: plate(rimmed(PLANK, TIMBER)),
   "water-plate": plate(tinted("#14264F")),
   "park-plate": plate(tinted("#17381B")),
-  "pin-food": pin(PICTURES.food),
-  "pin-coffee": pin(PICTURES.coffee),
-  "pin-bar": pin(PICTURES.bar),
-  "pin-grocery": pin(PICTURES.grocery),
-  "pin-other": pin(PICTURES.place),
+  ...pinSprites(pin),
 };

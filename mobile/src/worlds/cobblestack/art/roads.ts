@@ -43,7 +43,7 @@ function street(
       { color: farColor, width, maxzoom: PAVED_ZOOM },
       { pattern, width, minzoom: PAVED_ZOOM },
     ],
-    over: [{ color: COBBLE, width, opacity: 0.3, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: { color: COBBLE, width, opacity: 0.3 },
   };
 }
 

@@ -1,15 +1,8 @@
-import { onItsFoot } from "../../../../art/figures";
+import { type Figure, onItsFoot } from "../../../../art/figures";
 import type { Sprite } from "../../../../art/types";
 import { element, filled, group } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { INK } from "../palette";
-
-/** A picture at its size in guidance, drawn upward from its foot at 0,0. Its shapes get an outline. */
-export interface Painting {
-  width: number;
-  height: number;
-  parts: SvgMarkup[];
-}
 
 /** Colour with no outline. */
 export function glaze(d: string, color = INK, opacity = 1): SvgMarkup {
@@ -26,11 +19,7 @@ export function castShadow(radius: number): SvgMarkup {
   return element("ellipse", { ...pool, fill: INK, "fill-opacity": 0.2, stroke: "none" });
 }
 
-export function placed(x: number, y: number, ...parts: SvgMarkup[]): SvgMarkup {
-  return group({ transform: `translate(${x} ${y})` }, ...parts);
-}
-
-export function outlined({ parts }: Painting, transform: string, nib: number): SvgMarkup {
+export function outlined({ parts }: Figure, transform: string, nib: number): SvgMarkup {
   return group(
     { transform, stroke: INK, "stroke-width": nib, "stroke-linejoin": "round" },
     ...parts,
@@ -38,7 +27,7 @@ export function outlined({ parts }: Painting, transform: string, nib: number): S
 }
 
 /** The outline shrinks less than the picture, so that a small one stays crisp. */
-export function painted(painting: Painting, scale: number): Sprite {
+export function painted(painting: Figure, scale: number): Sprite {
   return onItsFoot(painting, scale, (transform) =>
     outlined(painting, transform, 1.1 / scale ** 0.4),
   );

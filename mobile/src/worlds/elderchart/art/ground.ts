@@ -1,11 +1,22 @@
 import { patternedCover } from "../../../../art/style/cover";
-import { byVariant, byZoom, farAndNear, is } from "../../../../art/style/expressions";
-import { fill, type Layer, strokes } from "../../../../art/style/layers";
+import {
+  byDepth,
+  byField,
+  byVariant,
+  byZoom,
+  farAndNear,
+  is,
+} from "../../../../art/style/expressions";
+import { type Layer, strokes, wash } from "../../../../art/style/layers";
 import { GOLD, INK } from "../palette";
 import { DEEP, FOAM, SHOALS, UMBER } from "./pigments";
 
-const FLAT = { "fill-antialias": false };
 const GREEN = is("kind", "wood", "park", "grass");
+const COVER_COLOR = byField(
+  "kind",
+  { wood: "#93B27A", sand: "#F2DA9B", farm: "#E6D694" },
+  "#B1C688",
+);
 
 /** Rose, saffron, sage, woad and ochre: each as a thin wash, and where it pools at the edge. */
 const WASHES = [
@@ -18,13 +29,13 @@ const WASHES = [
 ];
 
 const LAND: Layer[] = [
-  fill("region", { ...FLAT, "fill-color": "#F6EBCD" }),
-  fill(
+  wash("region", { "fill-color": "#F6EBCD" }),
+  wash(
     "cover",
-    { ...FLAT, "fill-color": byZoom([12, "#F0CDB2"], [14, "#F6EBCD"]) },
+    { "fill-color": byZoom([12, "#F0CDB2"], [14, "#F6EBCD"]) },
     { filter: is("kind", "urban"), maxzoom: 14 },
   ),
-  fill("block", { ...FLAT, "fill-color": byVariant(WASHES.map(([thin]) => thin)) }),
+  wash("block", { "fill-color": byVariant(WASHES.map(([thin]) => thin)) }),
   ...strokes("block", [
     {
       color: byVariant(WASHES.map(([, pooled]) => pooled)),
@@ -37,11 +48,12 @@ const LAND: Layer[] = [
       minzoom: 14,
     },
   ]),
-  ...patternedCover("meadow", "greenwood"),
+  wash("cover", { "fill-color": COVER_COLOR }, { filter: ["!", is("kind", "urban")] }),
+  ...patternedCover("meadow"),
   ...strokes("cover", [
     { color: "#6E9860", width: [2.4, 5], blur: [1.6, 3], opacity: 0.5, filter: GREEN, minzoom: 13 },
   ]),
-  fill("region", { ...FLAT, "fill-pattern": "mottle" }),
+  wash("region", { "fill-pattern": "mottle" }),
 ];
 
 /** The ticks go down first, so that the sea covers their wet half. */
@@ -53,16 +65,15 @@ const SEA: Layer[] = [
   ...strokes("water", [
     { color: UMBER, width: [13, 24], dash: [0.06, 0.24], opacity: 0.7, minzoom: 14 },
   ]),
-  fill("water", { ...FLAT, "fill-color": SHOALS }),
-  fill(
+  wash("water", { "fill-color": SHOALS }),
+  wash(
     "depth",
     {
-      ...FLAT,
-      "fill-color": ["interpolate", ["linear"], ["get", "band"], 0, SHOALS, 4, "#144669", 8, DEEP],
+      "fill-color": byDepth([0, SHOALS], [4, "#144669"], [8, DEEP]),
     },
     { filter: is("band", 2, 3, 4, 6, 8) },
   ),
-  fill("water", { ...FLAT, "fill-pattern": farAndNear("waves", "waves-near") }),
+  wash("water", { "fill-pattern": farAndNear("waves", "waves-near") }),
   ...strokes("depth", [
     { color: FOAM, width: [0.7, 1.4], opacity: 0.55, filter: is("band", 2), minzoom: 13 },
   ]),
@@ -76,9 +87,9 @@ export const TERRAIN: Layer[] = [...LAND, ...SEA];
 
 /** The true plan of each building, as a faint underdrawing. */
 export const FOOTPRINTS: Layer[] = [
-  fill(
+  wash(
     "building",
-    { ...FLAT, "fill-color": "#FBF3DE", "fill-opacity": byZoom([15.3, 0], [16, 0.38]) },
+    { "fill-color": "#FBF3DE", "fill-opacity": byZoom([15.3, 0], [16, 0.38]) },
     { minzoom: 15.3 },
   ),
   ...strokes("building", [

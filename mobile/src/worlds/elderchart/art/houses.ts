@@ -1,7 +1,8 @@
-import { boxPath, circlePath, filled, repeat, stroked } from "../../svg";
+import { type Figure } from "../../../../art/figures";
+import { boxPath, circlePath, filled, placed, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { CRIMSON, GOLD, INK, IVORY } from "../palette";
-import { castShadow, glaze, type Painting, placed, shade } from "./brush";
+import { castShadow, glaze, shade } from "./brush";
 import {
   beams,
   chimney,
@@ -15,7 +16,7 @@ import {
 } from "./masonry";
 import { PLASTER, SLATE, STONE, THATCH, TILE, TIMBER, type Tones, VERDIGRIS } from "./pigments";
 
-function cottage(roof: Tones): Painting {
+function cottage(roof: Tones): Figure {
   const house = [
     chimney(11, -32),
     timbered({ gable: 17, length: 20, eaves: 13, rise: 14 }, roof),
@@ -26,7 +27,7 @@ function cottage(roof: Tones): Painting {
   return { width: 48, height: 35, parts: [castShadow(22), placed(-2, 0, ...house)] };
 }
 
-const croft: Painting = {
+const croft: Figure = {
   width: 44,
   height: 33,
   parts: [
@@ -46,7 +47,7 @@ const croft: Painting = {
 };
 
 /** Its upper floor juts out over the street. */
-function townhouse([, plain, dark]: Tones): Painting {
+function townhouse([, plain, dark]: Tones): Figure {
   const parts = [
     castShadow(15),
     chimney(8, -38),
@@ -74,7 +75,7 @@ function steppedGable(eaves: number, color: string): SvgMarkup {
   ].join("");
 }
 
-const merchants: Painting = {
+const merchants: Figure = {
   width: 46,
   height: 37,
   parts: [
@@ -84,7 +85,7 @@ const merchants: Painting = {
   ],
 };
 
-const manor: Painting = {
+const manor: Figure = {
   width: 50,
   height: 43,
   parts: [
@@ -100,7 +101,7 @@ const manor: Painting = {
   ],
 };
 
-const inn: Painting = {
+const inn: Figure = {
   width: 56,
   height: 42,
   parts: [
@@ -117,7 +118,7 @@ const inn: Painting = {
   ],
 };
 
-const stall: Painting = {
+const stall: Figure = {
   width: 42,
   height: 30,
   parts: [
@@ -140,7 +141,7 @@ const stall: Painting = {
 
 const TENT = "M0-29Q5-20 13-16l2 16h-30l2-16Q-5-20 0-29Z";
 
-const pavilion: Painting = {
+const pavilion: Figure = {
   width: 38,
   height: 38,
   parts: [

@@ -1,7 +1,8 @@
-import { boxPath, circlePath, filled, group, repeat, stroked } from "../../svg";
+import { type Figure } from "../../../../art/figures";
+import { boxPath, circlePath, filled, group, placed, repeat, stroked } from "../../svg";
 import { CRIMSON, GOLD, IVORY, PALE_GOLD, RUBY } from "../palette";
 import { sparkPath } from "../tooling";
-import { castShadow, glaze, type Painting, placed, shade } from "./brush";
+import { castShadow, glaze, shade } from "./brush";
 import {
   archPath,
   battlement,
@@ -27,7 +28,7 @@ import {
   VERMILION,
 } from "./pigments";
 
-function spire(roof: Tones): Painting {
+function spire(roof: Tones): Figure {
   const parts = [
     castShadow(11),
     pennant(0, -52),
@@ -41,7 +42,7 @@ function spire(roof: Tones): Painting {
   return { width: 26, height: 61, parts };
 }
 
-const beacon: Painting = {
+const beacon: Figure = {
   width: 30,
   height: 55,
   parts: [
@@ -58,7 +59,7 @@ const beacon: Painting = {
   ],
 };
 
-const stargazer: Painting = {
+const stargazer: Figure = {
   width: 36,
   height: 62,
   parts: [
@@ -71,7 +72,7 @@ const stargazer: Painting = {
   ],
 };
 
-const windmill: Painting = {
+const windmill: Figure = {
   width: 44,
   height: 52,
   parts: [
@@ -91,7 +92,7 @@ const windmill: Painting = {
   ],
 };
 
-const guildhall: Painting = {
+const guildhall: Figure = {
   width: 56,
   height: 54,
   parts: [
@@ -108,7 +109,7 @@ const guildhall: Painting = {
   ],
 };
 
-function rotunda([light, plain, dark]: Tones): Painting {
+function rotunda([light, plain, dark]: Tones): Figure {
   const dome = "M-12-22C-15-33-4-35 0-41 4-35 15-33 12-22Z";
   const parts = [
     castShadow(23),
@@ -126,7 +127,7 @@ function rotunda([light, plain, dark]: Tones): Painting {
   return { width: 50, height: 45, parts };
 }
 
-function castle(roof: Tones): Painting {
+function castle(roof: Tones): Figure {
   const parts = [
     castShadow(28),
     pennant(0, -55),
@@ -140,7 +141,7 @@ function castle(roof: Tones): Painting {
   return { width: 60, height: 64, parts };
 }
 
-const citadel: Painting = {
+const citadel: Figure = {
   width: 62,
   height: 64,
   parts: [

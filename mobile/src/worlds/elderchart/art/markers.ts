@@ -1,4 +1,5 @@
 import type { Category } from "@elseway/shared";
+import { pinSprites } from "../../../../art/figures";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
 import type { Point } from "../../arrowShapes";
 import { boxPath, circlePath, filled, group, starPath, stroked } from "../../svg";
@@ -86,9 +87,5 @@ export const MARKERS: Record<RequiredSprite | "town-ribbon", Sprite> = {
     height: 16,
     markup: filled("M17.5 8Q8 10.5 1 15.5L5.5 8 1 .5Q8 5.5 17.5 8Z", PALE_GOLD),
   },
-  "pin-food": shield("food"),
-  "pin-coffee": shield("coffee"),
-  "pin-bar": shield("bar"),
-  "pin-grocery": shield("grocery"),
-  "pin-other": shield("other"),
+  ...pinSprites(shield),
 };

@@ -1,9 +1,10 @@
+import { type Figure } from "../../../../art/figures";
 import { type Point, polar } from "../../arrowShapes";
-import { circlePath, filled, polygonPath, repeat, stroked } from "../../svg";
+import { circlePath, filled, placed, polygonPath, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { CRIMSON, GOLD, INK, IVORY, PALE_GOLD, RUBY } from "../palette";
 import { scallopsPath, sparkPath } from "../tooling";
-import { glaze, type Painting, placed, shade } from "./brush";
+import { glaze, shade } from "./brush";
 import { pennant } from "./masonry";
 import { FOAM, TIMBER, VERDIGRIS, VERMILION } from "./pigments";
 
@@ -35,7 +36,7 @@ function coil(radius: number): SvgMarkup {
   ].join("");
 }
 
-export const SERPENT: Painting = {
+export const SERPENT: Figure = {
   width: 120,
   height: 64,
   parts: [
@@ -63,7 +64,7 @@ export const SERPENT: Painting = {
   ],
 };
 
-export const CARRACK: Painting = {
+export const CARRACK: Figure = {
   width: 76,
   height: 70,
   parts: [
@@ -87,7 +88,7 @@ export const CARRACK: Painting = {
   ],
 };
 
-export const LEVIATHAN: Painting = {
+export const LEVIATHAN: Figure = {
   width: 92,
   height: 54,
   parts: [

@@ -1,8 +1,8 @@
-import { boxPath, filled, repeat, stroked } from "../../svg";
+import { boxPath, filled, placed, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { GOLD, INK } from "../palette";
 import { scallopsPath } from "../tooling";
-import { glaze, placed, shade } from "./brush";
+import { glaze, shade } from "./brush";
 import { PLASTER, SIENNA, STONE, TIMBER, type Tones } from "./pigments";
 
 /** The parts of buildings. Each stands on y = 0, and is centred on x = 0 unless it says otherwise. */

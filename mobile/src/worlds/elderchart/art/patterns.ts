@@ -1,10 +1,9 @@
-import { doubled, scattered, stains, tile } from "../../../../art/patterns";
+import { scattered, stains, tile, withDoubles } from "../../../../art/patterns";
 import type { Sprite } from "../../../../art/types";
-import { boxPath, circlePath, filled, noise, repeat, spokesPath, stroked } from "../../svg";
+import { boxPath, circlePath, filled, noise, placed, repeat, spokesPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { GOLD, IVORY } from "../palette";
 import { scallopsPath, sparkPath } from "../tooling";
-import { placed } from "./brush";
 import { SIENNA, UMBER, VERMILION, WAVE } from "./pigments";
 
 /** Every fourth row is gold. */
@@ -19,7 +18,7 @@ function waves(): Sprite {
 }
 
 /** Sprigs and tiny flowers, as on a tapestry. */
-function meadow(ground: string): Sprite {
+function meadow(): Sprite {
   const sprigs = scattered(
     64,
     3,
@@ -30,7 +29,7 @@ function meadow(ground: string): Sprite {
     scattered(64, across, 2, (x, y) => circlePath(x, y, 0.7));
   return tile(
     64,
-    ground,
+    "none",
     stroked(sprigs, "#4F7A45", 0.55, { "stroke-opacity": 0.6 }),
     filled(flowers(4), IVORY, { "fill-opacity": 0.75 }),
     filled(flowers(2), VERMILION, { "fill-opacity": 0.55 }),
@@ -79,19 +78,19 @@ function rhumbs(): Sprite {
 const grains = scattered(32, 5, 1, (x, y) => circlePath(x, y, 0.45));
 const ears = repeat(2, (ear) => `M${4 + ear * 8} ${7 + ear * 8}v-5m-1.6 1 1.6 1.8 1.6-1.8`);
 
+/**
+ * Marks with no ground of their own. MapLibre packs a tile's patterns and pictures side by side, and
+ * a pale edge would show as a hairline beside a ship on the dark sea.
+ */
 const GROUNDS = {
   waves: waves(),
-  meadow: meadow("#B1C688"),
-  greenwood: meadow("#93B27A"),
-  sand: tile(32, "#F2DA9B", filled(grains, "#BE9550")),
-  furrows: tile(16, "#E6D694", stroked(ears, "#BBA052", 0.5)),
+  meadow: meadow(),
+  sand: tile(32, "none", filled(grains, "#BE9550")),
+  furrows: tile(16, "none", stroked(ears, "#BBA052", 0.5)),
 };
 
 export const PATTERNS: Record<string, Sprite> = {
-  ...GROUNDS,
-  ...Object.fromEntries(
-    Object.entries(GROUNDS).map(([name, ground]) => [`${name}-near`, doubled(ground)]),
-  ),
+  ...withDoubles(GROUNDS),
   mottle: tile(256, "none", stains(256, "#8A5A1E", 21)),
   cobbles: cobbles(),
   realms: realms(),

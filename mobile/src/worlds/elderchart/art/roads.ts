@@ -27,7 +27,7 @@ export const ROADS: RoadDesign = {
       },
       { color: CRIMSON, width: [2.3, 6], dash: [0, 3.2], cap: "round", minzoom: 14 },
     ],
-    over: [{ color: GOLD, width: [5.6, 24.5], opacity: 0.3, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: { color: GOLD, width: [5.6, 24.5], opacity: 0.3 },
   },
   minor: {
     under: [{ color: MARGIN, width: [6.4, 28], minzoom: 13 }],
@@ -39,7 +39,7 @@ export const ROADS: RoadDesign = {
       { color: LANE, width: [0, 9], minzoom: 15, maxzoom: CLOSE_ZOOM },
       { pattern: "cobbles", width: [0.6, 16], minzoom: CLOSE_ZOOM },
     ],
-    over: [{ color: LANE, width: [0.6, 16], opacity: 0.35, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: { color: LANE, width: [0.6, 16], opacity: 0.35 },
   },
   service: [
     { ...VERGE, dash: [2, 2], filter: is("class", "service"), minzoom: CLOSE_ZOOM },

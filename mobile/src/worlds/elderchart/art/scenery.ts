@@ -1,4 +1,4 @@
-import { enlarged } from "../../../../art/figures";
+import { atBothSizes, enlarged } from "../../../../art/figures";
 import type { SceneryDesign, SceneryPictures } from "../../../../art/style/design";
 import type { Sprite } from "../../../../art/types";
 import { compassRose } from "../tooling";
@@ -50,10 +50,9 @@ export const SCENERY_SPRITES: Record<string, Sprite> = {
   carrack: painted(CARRACK, 0.86),
   leviathan: painted(LEVIATHAN, 0.8),
   rose: { width: 76, height: 76, markup: compassRose([38, 38], 38) },
-  ...Object.fromEntries(
-    Object.entries(STANDING).flatMap(([name, painting]) => [
-      [name, painted(painting, FAR_SCALE)],
-      [`${name}-near`, painted(painting, NEAR_SCALE)],
-    ]),
+  ...atBothSizes(
+    STANDING,
+    (figure) => painted(figure, FAR_SCALE),
+    (figure) => painted(figure, NEAR_SCALE),
   ),
 };

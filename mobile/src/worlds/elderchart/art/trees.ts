@@ -1,6 +1,7 @@
+import { type Figure } from "../../../../art/figures";
 import { type Point, polar } from "../../arrowShapes";
 import { circlePath, filled, noise, repeat, stroked } from "../../svg";
-import { castShadow, glaze, type Painting } from "./brush";
+import { castShadow, glaze } from "./brush";
 import { THATCH, TIMBER, type Tones, VERMILION } from "./pigments";
 
 const LEAFY: Tones = ["#9DBE6C", "#6A9B55", "#457647"];
@@ -21,7 +22,7 @@ function foliagePath(centre: Point, radius: number, lobes: number): string {
   return `M${notch(0)}${repeat(lobes, (lobe) => `A${bulge} ${bulge} 0 0 1 ${notch(lobe + 1)}`)}Z`;
 }
 
-function oak([light, plain, dark]: Tones, fruit: Point[] = []): Painting {
+function oak([light, plain, dark]: Tones, fruit: Point[] = []): Figure {
   const crown = foliagePath([0, -24], 13.2, 9);
   const parts = [
     castShadow(11),
@@ -39,7 +40,7 @@ function oak([light, plain, dark]: Tones, fruit: Point[] = []): Painting {
 
 const FLAME = "M0-44C3-35 7.5-24 7.5-14 7.5-8 4-5 0-5S-7.5-8-7.5-14C-7.5-24-3-35 0-44Z";
 
-const cypress: Painting = {
+const cypress: Figure = {
   width: 20,
   height: 46,
   parts: [
@@ -55,7 +56,7 @@ const cypress: Painting = {
 const BOUGHS =
   "M0-42Q3-33 8-28L5-28Q7-22 11-18L7.5-17.5Q10-11 14-8 0-2-14-8-10-11-7.5-17.5L-11-18Q-7-22-5-28H-8Q-3-33 0-42Z";
 
-const fir: Painting = {
+const fir: Figure = {
   width: 31,
   height: 44,
   parts: [

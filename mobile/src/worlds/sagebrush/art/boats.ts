@@ -1,7 +1,8 @@
+import { type Figure } from "../../../../art/figures";
 import { boxPath, circlePath, filled, repeat, spokesPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { BRASS, BUFF, CREAM, INK, RED } from "../palette";
-import { type Engraving, finePen, hatching, pen, ruled, tint } from "./engraving";
+import { finePen, hatching, pen, ruled, tint } from "./engraving";
 import { WATER_INK } from "./tints";
 
 function wake(crests: number): SvgMarkup {
@@ -10,7 +11,7 @@ function wake(crests: number): SvgMarkup {
   return stroked(row(crests, -4) + row(crests - 4, 1), WATER_INK, 0.9);
 }
 
-export const STEAMER: Engraving = {
+export const STEAMER: Figure = {
   width: 96,
   height: 66,
   parts: [
@@ -34,7 +35,7 @@ export const STEAMER: Engraving = {
   ],
 };
 
-export const SCHOONER: Engraving = {
+export const SCHOONER: Figure = {
   width: 80,
   height: 62,
   parts: [

@@ -1,17 +1,10 @@
-import { onItsFoot } from "../../../../art/figures";
+import { type Figure, onItsFoot } from "../../../../art/figures";
 import type { Sprite } from "../../../../art/types";
 import { circlePath, element, filled, group, spokesPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { INK } from "../palette";
 
 /** The engraver's tools. Outlines take the pen of the sprite that they end up in. */
-
-/** A picture at its size in guidance, drawn upward from its foot at 0,0. */
-export interface Engraving {
-  width: number;
-  height: number;
-  parts: SvgMarkup[];
-}
 
 const RULINGS = {
   boards: "M0 1.25H3",
@@ -58,21 +51,11 @@ export function wheel(x: number, y: number, radius: number, color: string): SvgM
   return filled(circlePath(x, y, radius), color) + finePen(spokesPath([x, y], 0, radius, 10));
 }
 
-export function inked({ parts }: Engraving, transform: string, penWidth = 1.25): SvgMarkup {
+export function inked({ parts }: Figure, transform: string, penWidth = 1.25): SvgMarkup {
   const nib = { "stroke-width": penWidth, "stroke-linejoin": "round", "stroke-linecap": "round" };
   return RULING_PATTERNS.join("") + group({ transform, stroke: INK, ...nib }, ...parts);
 }
 
-export function printed(engraving: Engraving, scale = 1, penWidth?: number): Sprite {
+export function printed(engraving: Figure, scale = 1, penWidth?: number): Sprite {
   return onItsFoot(engraving, scale, (transform) => inked(engraving, transform, penWidth));
-}
-
-/** Each picture as "NAME-near", and as "NAME" at half size with a pen that stays bold. */
-export function atBothSizes(engravings: Record<string, Engraving>): Record<string, Sprite> {
-  return Object.fromEntries(
-    Object.entries(engravings).flatMap(([name, engraving]) => [
-      [name, printed(engraving, 0.5, 1.7)],
-      [`${name}-near`, printed(engraving)],
-    ]),
-  );
 }

@@ -1,33 +1,27 @@
 import { patternedCover } from "../../../../art/style/cover";
 import {
+  byDepth,
   byVariant,
   byZoom,
   CLOSE_ZOOM,
-  type Expression,
   farAndNear,
   is,
 } from "../../../../art/style/expressions";
-import { fill, type Layer, line, strokes } from "../../../../art/style/layers";
+import { fill, type Layer, line, strokes, wash } from "../../../../art/style/layers";
 import { INK, PAPER, SEPIA, TAN } from "../palette";
 import { FADED_INK, OPEN_WATER, SHALLOWS, WATER_INK } from "./tints";
 
-const FLAT = { "fill-antialias": false };
 const CLOSE = { minzoom: CLOSE_ZOOM };
-
-function offshore(atShore: string | number, farOut: string | number): Expression {
-  return ["interpolate", ["linear"], ["get", "band"], 0, atShore, 8, farOut];
-}
 
 /** Washes first, then the paper's stains over land and water alike, then the pen. */
 export const TERRAIN: Layer[] = [
-  fill("region", { ...FLAT, "fill-color": PAPER }),
-  fill(
+  wash("region", { "fill-color": PAPER }),
+  wash(
     "cover",
-    { ...FLAT, "fill-color": byZoom([11, "#DBB578"], [14, PAPER]) },
+    { "fill-color": byZoom([11, "#DBB578"], [14, PAPER]) },
     { filter: is("kind", "urban"), maxzoom: 14 },
   ),
-  fill("block", {
-    ...FLAT,
+  wash("block", {
     "fill-color": byVariant(["#E2C083", "#E1B681", "#DDBB82", "#D2BE84", "#E5BF72"]),
   }),
   ...patternedCover("prairie"),
@@ -35,17 +29,17 @@ export const TERRAIN: Layer[] = [
     { color: WATER_INK, width: [3, 8] },
     { color: SHALLOWS, width: [1.8, 5.5] },
   ]),
-  fill("water", { ...FLAT, "fill-color": SHALLOWS }),
-  fill(
+  wash("water", { "fill-color": SHALLOWS }),
+  wash(
     "depth",
-    { ...FLAT, "fill-color": offshore("#92B8AE", OPEN_WATER) },
+    { "fill-color": byDepth([0, "#92B8AE"], [8, OPEN_WATER]) },
     { filter: is("band", 2, 4, 6, 7) },
   ),
-  fill("region", { ...FLAT, "fill-pattern": farAndNear("folded-paper", "paper") }),
+  wash("region", { "fill-pattern": farAndNear("folded-paper", "paper") }),
   line("depth", {
     "line-color": WATER_INK,
     "line-width": byZoom([12, 0.45], [14.5, 0.7], [17, 1.2]),
-    "line-opacity": offshore(0.85, 0.22),
+    "line-opacity": byDepth([0, 0.85], [8, 0.22]),
   }),
   line(
     "water",
@@ -66,13 +60,12 @@ const MATERIAL = byVariant([
 ]);
 
 export const FOOTPRINTS: Layer[] = [
-  fill("building", {
-    ...FLAT,
+  wash("building", {
     "fill-color": byZoom([14, TAN], [14.5, SEPIA], [16, INK]),
     "fill-translate": byZoom([14.5, ["literal", [0.9, 0.9]]], [17, ["literal", [2.5, 3.5]]]),
     "fill-translate-anchor": "viewport",
   }),
   fill("building", { "fill-color": MATERIAL, "fill-outline-color": FADED_INK }),
-  fill("building", { ...FLAT, "fill-pattern": "hatch" }, CLOSE),
+  wash("building", { "fill-pattern": "hatch" }, CLOSE),
   ...strokes("building", [{ color: INK, width: [0.5, 1.2], join: "miter", cap: "butt" }], CLOSE),
 ];

@@ -1,4 +1,5 @@
 import type { Category } from "@elseway/shared";
+import { pinSprites } from "../../../../art/figures";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
 import type { Point } from "../../arrowShapes";
 import { circlePath, filled, group, spokesPath, starPath, stroked, ticketPath } from "../../svg";
@@ -93,9 +94,5 @@ export const MARKERS: Record<RequiredSprite | "town-sign", Sprite> = {
   plate: plate(),
   "town-sign": townSign(),
   "route-mark": { width: 14, height: 14, markup: filled("M1 1l12 6-12 6 3.5-6Z", CREAM) },
-  "pin-food": pin("food"),
-  "pin-coffee": pin("coffee"),
-  "pin-bar": pin("bar"),
-  "pin-grocery": pin("grocery"),
-  "pin-other": pin("other"),
+  ...pinSprites(pin),
 };

@@ -1,4 +1,4 @@
-import { doubled, scattered, stains, tile } from "../../../../art/patterns";
+import { scattered, stains, tile, withDoubles } from "../../../../art/patterns";
 import type { Sprite } from "../../../../art/types";
 import { boxPath, circlePath, element, filled, group, noise, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
@@ -69,10 +69,7 @@ const GROUNDS = {
 };
 
 export const PATTERNS: Record<string, Sprite> = {
-  ...GROUNDS,
-  "prairie-near": doubled(GROUNDS.prairie),
-  "sand-near": doubled(GROUNDS.sand),
-  "furrows-near": doubled(GROUNDS.furrows),
+  ...withDoubles(GROUNDS),
   "folded-paper": tile(SHEET, "none", teaStains(7), fibres(104, 0.5), creases()),
   sierras: tile(SHEET, "none", fibres(56, 0.5), sierras(), creases()),
   paper: tile(SHEET, "none", teaStains(3), fibres(120, 0.5)),

@@ -1,9 +1,10 @@
+import { type Figure } from "../../../../art/figures";
 import { type Point, polar } from "../../arrowShapes";
 import { filled, noise, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { SAGUARO } from "../outlines";
 import { INK, SAGE, WOOD } from "../palette";
-import { type Engraving, finePen, groundShadow, hatching, tint } from "./engraving";
+import { finePen, groundShadow, hatching, tint } from "./engraving";
 
 /** Tiers of boughs from the tip down one side, then back in to the trunk. */
 function boughs(height: number, tiers: number, side: 1 | -1): string {
@@ -16,7 +17,7 @@ function boughs(height: number, tiers: number, side: 1 | -1): string {
   return `M0 ${-height}${edge}L0-6`;
 }
 
-function pine(height: number, tiers: number, color: string): Engraving {
+function pine(height: number, tiers: number, color: string): Figure {
   const [lit, shaded] = [boughs(height, tiers, -1), boughs(height, tiers, 1)];
   const needles = (side: number): string =>
     repeat(
@@ -57,7 +58,7 @@ function foliage(
   return filled(round([...rim, rim[0]]), color) + hatching(shade);
 }
 
-function cottonwood(color: string): Engraving {
+function cottonwood(color: string): Figure {
   return {
     width: 38,
     height: 38,
@@ -104,4 +105,4 @@ export const PLANTS = {
       finePen("M-4 0v-8M-4 0l-5-7M-4 0l4-7"),
     ],
   },
-} satisfies Record<string, Engraving>;
+} satisfies Record<string, Figure>;

@@ -1,17 +1,9 @@
+import { type Figure } from "../../../../art/figures";
 import { type Point, polar } from "../../arrowShapes";
 import { boxPath, circlePath, filled, polygonPath, repeat, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { BUFF, CREAM, INK, RUST, TAN, WOOD } from "../palette";
-import {
-  type Engraving,
-  finePen,
-  groundShadow,
-  hatching,
-  pen,
-  ruled,
-  tint,
-  wheel,
-} from "./engraving";
+import { finePen, groundShadow, hatching, pen, ruled, tint, wheel } from "./engraving";
 import { DUSTY_BLUE, PINE_BOARD, SHINGLE } from "./tints";
 
 /** Homes, and what stands about a ranch or a camp. */
@@ -28,7 +20,7 @@ function trestle(height: number, footSpread: number, topSpread: number, bays: nu
   return groundShadow(-4, footSpread + 7) + finePen(braces) + pen(legs);
 }
 
-function windmill(): Engraving {
+function windmill(): Figure {
   const hub: Point = [0, -35];
   const blades = repeat(12, (blade) =>
     polygonPath([
@@ -176,4 +168,4 @@ export const RANCH = {
       blockhouse(21),
     ],
   },
-} satisfies Record<string, Engraving>;
+} satisfies Record<string, Figure>;

@@ -20,10 +20,6 @@ function wagonRuts(gap: number): Stroke {
   };
 }
 
-function throughScenery(width: Stroke["width"]): Stroke {
-  return { color: CREAM, width, opacity: 0.4, cap: "butt", minzoom: CLOSE_ZOOM };
-}
-
 /** Bare paper between two pen lines. From far off, a side street is one faint line. */
 export const ROADS: RoadDesign = {
   major: {
@@ -34,13 +30,13 @@ export const ROADS: RoadDesign = {
       { color: "#B0622C", width: [1, 2], dash: [4, 3.5], minzoom: 14, maxzoom: CLOSE_ZOOM },
       wagonRuts(10),
     ],
-    over: [throughScenery([7.6, 33])],
+    over: { color: CREAM, width: [7.6, 33], opacity: 0.4 },
   },
   minor: {
     casing: [{ color: byZoom([11, TAN], [12.3, FADED_INK], [14, INK]), width: [6.8, 26] }],
     surface: [{ color: CREAM, width: [4.4, 21.5], minzoom: 12.5 }],
     markings: [wagonRuts(7)],
-    over: [throughScenery([4.4, 21.5])],
+    over: { color: CREAM, width: [4.4, 21.5], opacity: 0.4 },
   },
   service: [
     { color: SEPIA, width: [2.3, 8.4], filter: is("class", "pedestrian"), maxzoom: CLOSE_ZOOM },

@@ -1,8 +1,8 @@
-import { enlarged } from "../../../../art/figures";
+import { atBothSizes, enlarged } from "../../../../art/figures";
 import type { SceneryDesign, SceneryPictures } from "../../../../art/style/design";
 import type { Sprite } from "../../../../art/types";
 import { SCHOONER, STEAMER } from "./boats";
-import { atBothSizes, printed } from "./engraving";
+import { printed } from "./engraving";
 import { PLANTS } from "./plants";
 import { RANCH } from "./ranch";
 import { TOWN } from "./town";
@@ -42,7 +42,8 @@ export const SCENERY: SceneryDesign = {
 };
 
 export const SCENERY_SPRITES: Record<string, Sprite> = {
-  ...atBothSizes(STANDING),
+  // At half size the pen stays bold.
+  ...atBothSizes(STANDING, (figure) => printed(figure, 0.5, 1.7), printed),
   steamer: printed(STEAMER, 0.84),
   schooner: printed(SCHOONER, 0.84),
 };

@@ -1,7 +1,8 @@
+import { type Figure } from "../../../../art/figures";
 import { boxPath, circlePath, filled, repeat, starPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { BRASS, BUFF, CREAM, INK, RUST, WOOD } from "../palette";
-import { type Engraving, finePen, groundShadow, pen, ruled, tint } from "./engraving";
+import { finePen, groundShadow, pen, ruled, tint } from "./engraving";
 import { DUSTY_BLUE, PINE_BOARD, SHINGLE } from "./tints";
 
 /** Main street: false fronts and public buildings. */
@@ -160,4 +161,4 @@ export const TOWN = {
       filled("M-15-21 0-30l15 9v2.5h-30Z", CREAM),
     ],
   },
-} satisfies Record<string, Engraving>;
+} satisfies Record<string, Figure>;

@@ -1,8 +1,17 @@
 import { type Point, polar } from "../../arrowShapes";
-import { boxPath, circlePath, filled, polygonPath, repeat, starPath, stroked } from "../../svg";
+import {
+  boxPath,
+  circlePath,
+  filled,
+  moved,
+  polygonPath,
+  repeat,
+  starPath,
+  stroked,
+} from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { BERRY, JAM, NAVY, SUN, WHITE } from "../palette";
-import { gloss, moved, puffPath, ROUND, sprout } from "../shapes";
+import { gloss, puffPath, ROUND, sprout } from "../shapes";
 import { PAINTS } from "./fittings";
 import { cottage } from "./houses";
 import { daisy, PLANTS } from "./plants";

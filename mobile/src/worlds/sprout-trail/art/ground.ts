@@ -7,7 +7,7 @@ import {
   farAndNear,
   is,
 } from "../../../../art/style/expressions";
-import { type Data, fill, type Layer, type Scope, strokes } from "../../../../art/style/layers";
+import { type Data, type Layer, type Scope, strokes, wash } from "../../../../art/style/layers";
 import { WHITE } from "../palette";
 import { BED, LAGOON, LEDGE, SAND, SEA, SHALLOWS } from "./tints";
 
@@ -15,12 +15,12 @@ const LAWNS = ["#8EE18C", "#9AE796", "#A3E688", "#8AE19E"];
 const BEDS = ["mown-bed", "daisy-bed", "mown-bed", "buttercup-bed", "lavender-bed"];
 
 function painted(data: Data, color: string | Expression, scope?: Scope): Layer {
-  return fill(data, { "fill-antialias": false, "fill-color": color }, scope);
+  return wash(data, { "fill-color": color }, scope);
 }
 
 function patterned(data: Data, pattern: string, scope?: Scope): Layer {
   const sizes = farAndNear(pattern, `${pattern}-near`);
-  return fill(data, { "fill-antialias": false, "fill-pattern": sizes }, scope);
+  return wash(data, { "fill-pattern": sizes }, scope);
 }
 
 /** A fat line of its own colour rounds a band's corners. */
@@ -68,10 +68,6 @@ export const TERRAIN: Layer[] = [...LAND, ...WATER];
 /** Each building's true plan is a raised flower bed for its toy to stand on. */
 export const FOOTPRINTS: Layer[] = [
   ...strokes("building", [{ color: LEDGE, width: [2, 6], shift: [0, 2], minzoom: CLOSE_ZOOM }]),
-  fill(
-    "building",
-    { "fill-antialias": false, "fill-pattern": byVariant(BEDS) },
-    { minzoom: CLOSE_ZOOM },
-  ),
+  wash("building", { "fill-pattern": byVariant(BEDS) }, { minzoom: CLOSE_ZOOM }),
   ...strokes("building", [{ color: BED, width: [1, 3.4], minzoom: CLOSE_ZOOM }]),
 ];

@@ -1,6 +1,6 @@
-import { boxPath, circlePath, filled, repeat, starPath, stroked } from "../../svg";
+import { boxPath, circlePath, filled, moved, repeat, starPath, stroked } from "../../svg";
 import { APRICOT, CREAM, SUN, WHITE } from "../palette";
-import { gloss, moved, puffPath, sprout } from "../shapes";
+import { gloss, puffPath, sprout } from "../shapes";
 import {
   awning,
   chimney,

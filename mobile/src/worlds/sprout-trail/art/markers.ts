@@ -1,10 +1,11 @@
 import type { Category } from "@elseway/shared";
+import { pinSprites } from "../../../../art/figures";
 import type { RequiredSprite, Sprite } from "../../../../art/types";
-import { boxPath, circlePath, filled, starPath, stroked } from "../../svg";
+import { boxPath, circlePath, filled, moved, starPath, stroked } from "../../svg";
 import { icon } from "../icons";
 import { INKS } from "../inks";
 import { BERRY, NAVY, SUN, WHITE } from "../palette";
-import { gloss, moved, ROUND, sprout } from "../shapes";
+import { gloss, ROUND, sprout } from "../shapes";
 import { assembled, dab, pool } from "./toys";
 
 function puck(): Sprite {
@@ -71,9 +72,5 @@ export const MARKERS: Record<RequiredSprite, Sprite> = {
   destination: goalFlag(),
   plate: pillSign(),
   "route-mark": { width: 14, height: 17, markup: ROUTE_MARK },
-  "pin-food": balloonPin("food"),
-  "pin-coffee": balloonPin("coffee"),
-  "pin-bar": balloonPin("bar"),
-  "pin-grocery": balloonPin("grocery"),
-  "pin-other": balloonPin("other"),
+  ...pinSprites(balloonPin),
 };

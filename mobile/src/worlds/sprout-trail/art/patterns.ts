@@ -1,9 +1,9 @@
-import { doubled, scattered, tile } from "../../../../art/patterns";
+import { scattered, tile, withDoubles } from "../../../../art/patterns";
 import type { Sprite } from "../../../../art/types";
-import { boxPath, circlePath, filled, group, repeat, starPath, stroked } from "../../svg";
+import { boxPath, circlePath, filled, group, moved, repeat, starPath, stroked } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { SUN, WHITE } from "../palette";
-import { moved, ROUND, SPROUT } from "../shapes";
+import { ROUND, SPROUT } from "../shapes";
 import { daisy } from "./plants";
 import { BED, GRASS, SAND } from "./tints";
 
@@ -95,10 +95,7 @@ const GROUNDS: Record<string, Sprite> = {
 };
 
 export const PATTERNS: Record<string, Sprite> = {
-  ...GROUNDS,
-  ...Object.fromEntries(
-    Object.entries(GROUNDS).map(([name, far]) => [`${name}-near`, doubled(far)]),
-  ),
+  ...withDoubles(GROUNDS),
   "mown-bed": tile(32, BED, filled(boxPath(0, 0, 16, 32), "#A1E699")),
   "daisy-bed": flowerBed(WHITE, SUN),
   "buttercup-bed": flowerBed("#FFE273", WHITE),

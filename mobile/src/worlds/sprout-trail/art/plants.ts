@@ -1,8 +1,8 @@
 import { type Point, polar } from "../../arrowShapes";
-import { circlePath, filled } from "../../svg";
+import { circlePath, filled, moved } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { APRICOT, LEAF, PINE, SUN, WHITE } from "../palette";
-import { gloss, moved, puffPath, SPROUT } from "../shapes";
+import { gloss, puffPath, SPROUT } from "../shapes";
 import { FINE } from "./fittings";
 import { dab, pool, type Toy } from "./toys";
 

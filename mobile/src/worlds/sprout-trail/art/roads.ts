@@ -1,11 +1,5 @@
 import type { MapDesign, RoadDesign } from "../../../../art/style/design";
-import {
-  byZoom,
-  CLOSE_ZOOM,
-  type Expression,
-  is,
-  type Size,
-} from "../../../../art/style/expressions";
+import { byZoom, type Expression, is, type Size } from "../../../../art/style/expressions";
 import type { Stroke } from "../../../../art/style/layers";
 import { BERRY, JAM, WHITE } from "../palette";
 import { LEDGE, TRAIL, TRAIL_EDGE } from "./tints";
@@ -29,7 +23,7 @@ export const ROADS: RoadDesign = {
     ],
     surface: [{ color: HONEY, width: MAJOR_WIDTH }],
     markings: [stones(WHITE, [2.4, 5.5], 3.2, 14)],
-    over: [{ color: HONEY, width: MAJOR_WIDTH, opacity: 0.25, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: { color: HONEY, width: MAJOR_WIDTH, opacity: 0.25 },
   },
   minor: {
     under: [{ color: LEDGE, width: [10.6, 31], shift: [0, 1.2], minzoom: 14 }],
@@ -42,7 +36,7 @@ export const ROADS: RoadDesign = {
     ],
     surface: [{ color: TRAIL, width: MINOR_WIDTH }],
     markings: [stones("#EDD5A0", [1.6, 4.6], 3.6, 15.3)],
-    over: [{ color: TRAIL, width: MINOR_WIDTH, opacity: 0.3, cap: "butt", minzoom: CLOSE_ZOOM }],
+    over: { color: TRAIL, width: MINOR_WIDTH, opacity: 0.3 },
   },
   service: [
     { color: LANE, width: [2.2, 8], filter: is("class", "pedestrian"), maxzoom: 15 },
@@ -62,7 +56,7 @@ export const ROADS: RoadDesign = {
     { color: "#E2AE6E", width: [5.5, 14] },
     { color: "#A9713B", width: [5.5, 14], dash: [0.04, 0.18], minzoom: 15 },
   ],
-  tunnel: { fill: TRAIL, edge: TRAIL_EDGE },
+  tunnel: { fill: TRAIL, edge: "#96682A" },
   oneWay: "#96682A",
 };
 

@@ -1,16 +1,13 @@
-import { onItsFoot } from "../../../../art/figures";
+import { type Figure, onItsFoot } from "../../../../art/figures";
 import type { Sprite } from "../../../../art/types";
 import { element, filled, group } from "../../svg";
 import type { SvgMarkup } from "../../types";
 import { NAVY, PINE } from "../palette";
 import { ROUND } from "../shapes";
 
-/** A piece of the toy town at its size in guidance, standing on 0,0. Every part is outlined. */
-export interface Toy {
-  width: number;
-  height: number;
+/** A piece of the toy town. Every part is outlined. */
+export interface Toy extends Figure {
   outline?: string;
-  parts: SvgMarkup[];
 }
 
 /** Colour that takes no outline. */
