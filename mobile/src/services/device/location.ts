@@ -1,10 +1,9 @@
 import type { TravelMode } from "@elseway/shared";
 import * as Location from "expo-location";
-import { Linking } from "react-native";
 import { createEmitter } from "@/lib/emitter";
 import type { Fix } from "@/lib/fix";
 import type { Lifecycle, LocationService } from "../types";
-import { getAccess, requestAccess } from "./locationAccess";
+import { getAccess, openSystemSettings, requestAccess } from "./locationAccess";
 import { startLocationTask, stopLocationTask, taskFailures, taskFixes } from "./locationTask";
 import { createQueue } from "./queue";
 import { toFix } from "./toFix";
@@ -91,7 +90,7 @@ export function createLocation(lifecycle: Lifecycle): LocationService {
   return {
     getAccess,
     requestAccess,
-    openSystemSettings: () => Linking.openSettings(),
+    openSystemSettings,
     async lastKnown() {
       const position = await Location.getLastKnownPositionAsync().catch(() => null);
       return position && toFix(position);

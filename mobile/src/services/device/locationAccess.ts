@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
 import type { LocationAccess } from "@/lib/fix";
 
 export async function getAccess(): Promise<LocationAccess> {
@@ -25,4 +26,12 @@ export async function requestAccess(level: "while-in-use" | "always"): Promise<L
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (granted && level === "always") await Location.requestBackgroundPermissionsAsync();
   return getAccess();
+}
+
+/** Android keeps the phone's location switch on a page of its own, away from the app's. */
+export async function openSystemSettings(): Promise<void> {
+  if (Platform.OS === "android" && !(await Location.hasServicesEnabledAsync())) {
+    return Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS");
+  }
+  return Linking.openSettings();
 }

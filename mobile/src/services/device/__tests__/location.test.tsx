@@ -1,5 +1,5 @@
 import * as Location from "expo-location";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { createEmitter } from "@/lib/emitter";
 import { phone, resetPhone, wakeTasks } from "../../../../test/expoModules";
 import { settle } from "../../../../test/settle";
@@ -46,6 +46,19 @@ test.each([
   Object.assign(phone, state);
   expect(await setUp().location.getAccess()).toMatchObject(access);
 });
+
+test.each([true, false])(
+  "opens the settings that can help when switchedOn is %s",
+  async (switchedOn) => {
+    const opened = [];
+    jest.spyOn(Linking, "openSettings").mockImplementation(async () => opened.push("app"));
+    jest.spyOn(Linking, "sendIntent").mockImplementation(async (page) => opened.push(page));
+    phone.switchedOn = switchedOn;
+    await setUp().location.openSystemSettings();
+    const ownPage = Platform.OS === "android" && !switchedOn;
+    expect(opened).toEqual([ownPage ? "android.settings.LOCATION_SOURCE_SETTINGS" : "app"]);
+  },
+);
 
 test('asks for "always" only when told to, and only after "while in use"', async () => {
   const { location } = setUp();
