@@ -79,7 +79,7 @@ test("9. Unlocking icons", async ({ phone, page }) => {
   const unlock = phone.button(/^Unlock/).first();
   await unlock.waitFor();
   await setBalance(12);
-  await expect(phone.text("8 short")).toBeVisible();
+  await expect(phone.text("(8 short)")).toBeVisible();
   await expect(unlock).toBeDisabled();
 
   await setBalance(21);

@@ -3,7 +3,8 @@ import { useMemo } from "react";
 import type { MapCamera } from "@/services/map/types";
 import { useSelect } from "./useRuntime";
 
-const PLACE_ZOOM = 16.2;
+/** Tilted, so that the worlds with solid buildings show their walls. */
+const PLACE_VIEW = { zoom: 16.5, pitch: 45 };
 
 /** The stored places, by id. */
 export function useStoredPlaces(): ReadonlyMap<string | null, Place> {
@@ -22,7 +23,7 @@ export function usePlace(id: string | undefined): Place | undefined {
 
 export function usePlaceCamera(center: Place | undefined): MapCamera {
   return useMemo(
-    () => (center ? { kind: "point", center, zoom: PLACE_ZOOM } : { kind: "free" }),
+    () => (center ? { kind: "point", center, ...PLACE_VIEW } : { kind: "free" }),
     [center],
   );
 }

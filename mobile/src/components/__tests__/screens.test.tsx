@@ -59,7 +59,7 @@ it.each([
   ["/edit/work", "Edit Work"],
   ["/edit/home", "Where is Home?"],
   ["/history", "Central Library"],
-  ["/icons", "20 short"],
+  ["/icons", "(20 short)"],
   ["/settings", "Yearly plan"],
   ["/licences", "Noto Sans"],
   ["/place/unknown", "This place isn't here"],

@@ -32,7 +32,7 @@ export function IconTile({ icon, balance, onUnlock, onApply }: IconTileProps): R
         <Label variant={owned ? "caption" : "count"}>{owned ? "Owned" : cost}</Label>
         {shortfall > 0 && (
           <Label variant="caption" tone="textDim">
-            {shortfall} short
+            ({shortfall} short)
           </Label>
         )}
       </View>

@@ -44,7 +44,7 @@ function Benefits(): ReactNode {
 
 function renewalTerms({ id, price, trialDays }: Plan): string {
   const charge = `${price} a ${PLAN_WORDS[id].period}`;
-  return `${trialDays ? `Free for ${trialDays} days, then ${charge}` : charge}. Renews until you cancel.`;
+  return `${trialDays ? `Free for ${trialDays} days, then ${charge}` : charge} until you cancel.`;
 }
 
 export function Offer(): ReactNode {

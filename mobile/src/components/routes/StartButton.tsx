@@ -50,7 +50,7 @@ export function StartButton({ plan }: { plan: TripPlan }): ReactNode {
         <Question
           icon="lock"
           title="Guide with the screen locked?"
-          text="To speak each turn while your phone is locked or in a pocket, Elseway needs location set to Always. It is used that way only during a trip."
+          text="To speak each turn while your phone is locked or in a pocket, Elseway needs location set to Always. It is used that way only during a trip, or while a car is connected."
           confirm={{ label: "Continue", onPress: () => answerBackground(true) }}
           cancel={{ label: "Not now", onPress: () => answerBackground(false) }}
         />

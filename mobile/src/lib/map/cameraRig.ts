@@ -51,7 +51,7 @@ function targetOf({ content, size, puck }: RigMoment): CameraPose | null {
   const { camera, padding } = content;
   switch (camera.kind) {
     case "point":
-      return pointPose(camera.center, camera.zoom, size, padding);
+      return { ...pointPose(camera.center, camera.zoom, size, padding), pitch: camera.pitch ?? 0 };
     case "bounds":
       return camera.bounds.every(Number.isFinite) ? boundsPose(camera.bounds, size, padding) : null;
     case "follow":

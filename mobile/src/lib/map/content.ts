@@ -9,7 +9,7 @@ export interface MapPadding {
 
 /** The camera moves whenever it is given a new object, so callers memoise it. */
 export type MapCamera =
-  | { kind: "point"; center: LatLng; zoom: number }
+  | { kind: "point"; center: LatLng; zoom: number; pitch?: number }
   | { kind: "bounds"; bounds: Bounds }
   /** Tilted and heading-up, riding with the puck, which sits low in the padded area. */
   | { kind: "follow"; zoom: number }

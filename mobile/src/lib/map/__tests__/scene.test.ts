@@ -328,3 +328,11 @@ describe("the camera", () => {
     );
   });
 });
+
+test("a point can be seen tilted, and the next flat view levels out again", () => {
+  const player = play(HOME, null);
+  const pitchAfter = (content) =>
+    player.run({ content }).findLast(({ camera }) => camera)!.camera!.pitch;
+  assert.equal(pitchAfter({ ...HOME, camera: { ...HOME.camera, pitch: 45 } }), 45);
+  assert.equal(pitchAfter(HOME), 0);
+});
