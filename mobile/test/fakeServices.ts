@@ -143,7 +143,7 @@ interface FakeSpeech extends Speech {
   outcome(text: string): Promise<void>;
 }
 
-export function fakeSpeech() {
+function fakeSpeech() {
   const speech: FakeSpeech = {
     spoken: [],
     volumes: [],
@@ -166,7 +166,7 @@ interface FakeSounds extends Sounds {
   outcome(name: SoundName): Promise<void>;
 }
 
-export function fakeSounds() {
+function fakeSounds() {
   const sounds: FakeSounds = {
     played: [],
     stops: 0,
@@ -188,7 +188,7 @@ export const SUBSCRIBED: Entitlement = {
   lastCheckedAt: new Date(START_MS).toISOString(),
 };
 
-export function fakeBilling() {
+function fakeBilling() {
   const billing: Billing & { entitlement: Entitlement } = {
     entitlement: SUBSCRIBED,
     getPlans: async () => [
@@ -202,7 +202,7 @@ export function fakeBilling() {
   return billing;
 }
 
-export function fakeNetwork() {
+function fakeNetwork() {
   const changes = createEmitter<[boolean]>();
   const service: Network = { onChange: changes.on };
   return Object.assign(service, { setOnline: changes.emit });
@@ -214,7 +214,7 @@ export function fakeLifecycle() {
   return Object.assign(service, { foreground: returns.emit });
 }
 
-export function fakeWakeLock() {
+function fakeWakeLock() {
   const lock: WakeLock & { held: boolean } = {
     held: false,
     hold: () => void (lock.held = true),
@@ -223,7 +223,7 @@ export function fakeWakeLock() {
   return lock;
 }
 
-export function fakeAppIcons() {
+function fakeAppIcons() {
   const icons: AppIcons & { applied: (string | null)[] } = {
     supported: true,
     applied: [],
@@ -232,7 +232,7 @@ export function fakeAppIcons() {
   return icons;
 }
 
-export function fakeCrashReports() {
+function fakeCrashReports() {
   const reports: CrashReports & { enabled: boolean; reported: unknown[] } = {
     enabled: false,
     reported: [],

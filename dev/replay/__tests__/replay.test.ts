@@ -25,7 +25,7 @@ test("the command prints a line for each trace, and names the file that it can't
   const folder = await mkdtemp(join(tmpdir(), "elseway-replay-"));
   t.after(() => rm(folder, { recursive: true }));
   await writeFile(join(folder, "line.geojson"), JSON.stringify(FEATURE));
-  await writeFile(join(folder, "whole.csv"), `\ufeff${TRACE}`, "utf16le");
+  await writeFile(join(folder, "whole.csv"), `\ufeff${TRACE}`);
   await writeFile(join(folder, "part.csv"), [HEADER, ...ROWS.slice(0, 101)].join("\n"));
 
   const words = "--mode walk --route line.geojson whole.csv absent.csv part.csv".split(" ");

@@ -33,7 +33,7 @@ export function glide(fromHertz: number, toHertz: number, seconds: number): Curv
   return (time) => fromHertz * (toHertz / fromHertz) ** Math.min(1, time / seconds);
 }
 
-export function record(seconds: number, sample: (time: number, index: number) => number): Sound {
+function record(seconds: number, sample: (time: number, index: number) => number): Sound {
   const length = Math.round(seconds * SAMPLE_RATE);
   return Float32Array.from({ length }, (_, index) => sample(index / SAMPLE_RATE, index));
 }

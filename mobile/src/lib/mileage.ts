@@ -1,8 +1,8 @@
 import type { TravelMode } from "@elseway/shared";
 import type { Trip } from "./records";
 
-export const MIN_EARNING_METERS = 500;
-export const MAX_TRIP_MILEAGE = 500;
+const MIN_EARNING_METERS = 500;
+const MAX_TRIP_MILEAGE = 500;
 export const MILEAGE_PER_KM: Record<TravelMode, number> = { drive: 1, cycle: 2, walk: 3 };
 
 const ENDED_PERCENT = 80;
@@ -14,11 +14,11 @@ export interface TripOutcome {
 }
 
 /** Whether tapping End now would count as finishing the trip. */
-export function countsAsFinished(drivenMeters: number, plannedMeters: number): boolean {
+function countsAsFinished(drivenMeters: number, plannedMeters: number): boolean {
   return Math.round(drivenMeters) * 100 >= plannedMeters * ENDED_PERCENT;
 }
 
-export function mileageFor(mode: TravelMode, drivenMeters: number): number {
+function mileageFor(mode: TravelMode, drivenMeters: number): number {
   return Math.min(MAX_TRIP_MILEAGE, Math.floor(drivenMeters / 1000) * MILEAGE_PER_KM[mode]);
 }
 

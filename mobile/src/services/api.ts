@@ -10,7 +10,7 @@ import type { ZodType } from "zod";
 import { ApiError, FINAL_REFUSALS } from "@/lib/apiError";
 import type { Api } from "./types";
 
-export const API_TIMEOUT_MS = 10_000;
+const API_TIMEOUT_MS = 10_000;
 
 function toApiError(error: unknown): ApiError {
   const body = isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : null;

@@ -7,7 +7,7 @@ interface SettingsActions {
 
 export type SettingsState = Settings & SettingsActions;
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   worldId: "afterglow",
   units: "auto",
   voiceOn: true,

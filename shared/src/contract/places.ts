@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { latSchema, lngSchema } from "../geometry";
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 export const NEARBY_RADIUS_METERS = 5000;
 export const NEARBY_CATEGORIES = ["food", "coffee", "bar", "grocery"] as const;

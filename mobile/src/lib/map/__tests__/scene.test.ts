@@ -331,8 +331,8 @@ describe("the camera", () => {
 
 test("a point can be seen tilted, and the next flat view levels out again", () => {
   const player = play(HOME, null);
-  const pitchAfter = (content) =>
-    player.run({ content }).findLast(({ camera }) => camera)!.camera!.pitch;
-  assert.equal(pitchAfter({ ...HOME, camera: { ...HOME.camera, pitch: 45 } }), 45);
-  assert.equal(pitchAfter(HOME), 0);
+  player.run({ content: { ...HOME, camera: { ...HOME.camera, pitch: 45 } } });
+  assert.equal(player.scene.pose()!.pitch, 45);
+  player.run({ content: HOME });
+  assert.equal(player.scene.pose()!.pitch, 0);
 });

@@ -31,7 +31,7 @@ export interface Driver {
   yieldTo(state: ViewState): void;
 }
 
-export const FRAME_MS = 80;
+const FRAME_MS = 80;
 /** Each ease outlasts its frame, so a late frame doesn't stop the camera. */
 const EASE_OVERLAP = 1.5;
 const CUT_POINTS = 1000;
