@@ -59,6 +59,7 @@ export default tseslint.config(
     plugins: { "react-hooks": reactHooks },
     rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
   },
+  { files: ["**/*.cjs"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   forbid(["shared/**"], workspaces("backend", "mobile"), platform),
   forbid(["backend/**"], workspaces("mobile")),
   forbid(["mobile/index.tsx", "mobile/app/**"], ...inApp),

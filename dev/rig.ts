@@ -4,7 +4,7 @@ import { createApi } from "@/services/api";
 import { createDeviceServices } from "@/services/device";
 import { createMapService } from "@/services/map";
 import { createRuntime, type Runtime } from "@/services/runtime";
-import type { AppIcons, Speech } from "@/services/types";
+import type { AppIcons, CrashReports, Speech } from "@/services/types";
 import { apiAddress } from "./apiAddress";
 import { createStandInCar, type StandInCar } from "./car/standInCar";
 import { createPanelStore, type PanelStore } from "./panelStore";
@@ -27,6 +27,8 @@ export interface Rig {
 
 /** A browser has no home screen, so applying an icon only marks it active. */
 const standInIcons: AppIcons = { supported: true, apply: () => Promise.resolve() };
+
+const consoleReports: CrashReports = { setEnabled() {}, report: (error) => console.error(error) };
 
 function withCaptions(speech: Speech, panel: PanelStore, car: StandInCar | null): Speech {
   return {
@@ -61,6 +63,7 @@ export function createRig(): Rig {
     billing,
     car: car ?? createNativeCar(() => runtime),
     clock,
+    crashReports: consoleReports,
     location,
     map: simulator ? withPlacing(map, panel, simulator.putAt) : map,
     network,

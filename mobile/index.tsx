@@ -6,11 +6,12 @@ import { createApi } from "@/services/api";
 import { startCar } from "@/services/car/startCar";
 import { createDeviceServices } from "@/services/device";
 import { readBuildSettings } from "@/services/device/buildSettings";
+import { createCrashReports } from "@/services/device/crashReports";
 import { createMapService } from "@/services/map";
 import { createRuntime, type Runtime } from "@/services/runtime";
 import { unavailableBilling } from "@/services/unavailableBilling";
 
-const { apiUrl } = readBuildSettings();
+const { apiUrl, sentryDsn } = readBuildSettings();
 if (!apiUrl) throw new Error("This build was made without ELSEWAY_API_URL.");
 
 const runtime: Runtime = createRuntime({
@@ -18,6 +19,7 @@ const runtime: Runtime = createRuntime({
   api: createApi(apiUrl),
   billing: unavailableBilling,
   car: createNativeCar(() => runtime),
+  crashReports: createCrashReports(sentryDsn),
   map: createMapService(),
 });
 

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports */
 const { getDefaultConfig } = require("expo/metro-config");
 
 // Expo's switch for leaving out the 1 MB icon font of native tabs, which the app doesn't use.

@@ -14,6 +14,7 @@ async function startTestDrive({
   stores,
   directions,
   guidance,
+  position,
 }: Runtime): Promise<string | null> {
   const { fix, entitled } = stores.device.getState();
   if (!entitled) return "Subscribe first. The store is a stand-in and charges nothing.";
@@ -27,6 +28,7 @@ async function startTestDrive({
       found.find((place) => (place.distanceMeters ?? 0) > SHORTEST_DRIVE_METERS) ?? found[0];
     if (!destination) return "This region has no library. Search for any place instead.";
     const [route] = await directions.find(fix, destination, "drive");
+    await position.ask("always");
     guidance.start({ destination, mode: "drive", route });
     return null;
   } catch (error) {

@@ -2,9 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { WORLD_ASSETS } from "../../../assets/worlds";
 import type { Services } from "../types";
 import { createAppIcons } from "./appIcons";
-import { readBuildSettings } from "./buildSettings";
 import { clock } from "./clock";
-import { createCrashReports } from "./crashReports";
 import { createDucking } from "./ducking";
 import { createLifecycle } from "./lifecycle";
 import { readLocale } from "./locale";
@@ -15,7 +13,7 @@ import { createSounds } from "./sounds";
 import { createSpeech } from "./speech";
 import { createWakeLock } from "./wakeLock";
 
-export type DeviceServices = Omit<Services, "api" | "billing" | "car" | "map">;
+export type DeviceServices = Omit<Services, "api" | "billing" | "car" | "crashReports" | "map">;
 
 /** The services that the phone, or the browser, provides itself. */
 export function createDeviceServices(): DeviceServices {
@@ -25,7 +23,6 @@ export function createDeviceServices(): DeviceServices {
   return {
     appIcons: createAppIcons(),
     clock,
-    crashReports: createCrashReports(readBuildSettings().sentryDsn),
     lifecycle,
     locale,
     location: createLocation(lifecycle),
