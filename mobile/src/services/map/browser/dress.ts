@@ -48,7 +48,6 @@ export function dress(
   tiles: TileJson | null,
 ): Outfit {
   map.getLayersOrder().forEach((id) => map.removeLayer(id));
-  map.listImages().forEach((name) => map.removeImage(name));
   if (!sameRegion(worn?.tiles, tiles)) {
     if (worn?.tiles) map.removeSource(SOURCES.streets);
     if (tiles) {
@@ -57,8 +56,11 @@ export function dress(
     }
   }
 
-  for (const [name, { image, box }] of Object.entries(world.sprites))
+  // The last world's other pictures stay, since tiles that are being laid out may yet ask for them.
+  for (const [name, { image, box }] of Object.entries(world.sprites)) {
+    if (map.hasImage(name)) map.removeImage(name);
     map.addImage(name, image, box);
+  }
   if (world.style.light) map.setLight(world.style.light, { validate: false });
   const layers = drawnLayers(world.style, tiles).filter(
     (layer) => sourceOf(layer) !== SOURCES.puck,
