@@ -22,6 +22,7 @@ function DistanceToTurn(): ReactNode {
     ...distanceOf(progress?.metersToTurn ?? 0, units),
     estimated: progress?.estimated,
   }));
+  if (value === "0" && !estimated) return <Label variant="hero">Now</Label>;
   return <Figure variant="hero" parts={[{ value: estimated ? `~${value}` : value, unit }]} />;
 }
 

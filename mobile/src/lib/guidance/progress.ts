@@ -52,11 +52,12 @@ export function followsCompass({ course, motion }: EngineState): boolean {
 
 export function progressOf(state: EngineState, moment: Moment): GuidanceProgress {
   const { course, track, pace } = state;
-  const { line, route, turnMeters } = course;
+  const { line, route, turnMeters, exitMeters } = course;
   const estimateMeters = tunnelEstimate(state, moment.unplacedSeconds);
   const alongMeters = estimateMeters ?? track.position.alongMeters;
   const stepIndex = stepOnCard(course, alongMeters);
-  const metersToTurn = Math.max(0, turnMeters[stepIndex] - alongMeters);
+  const metersToEntry = Math.max(0, turnMeters[stepIndex] - alongMeters);
+  const metersToExit = Math.max(0, exitMeters[stepIndex] - alongMeters);
   const remainingSeconds = secondsLeftAt(course, alongMeters);
 
   const onRoute = track.status === "on";
@@ -70,8 +71,8 @@ export function progressOf(state: EngineState, moment: Moment): GuidanceProgress
     onRoute,
     alongMeters,
     stepIndex,
-    metersToTurn,
-    showLanes: onRoute && hasLanes && metersToTurn < pace.lanesMeters,
+    metersToTurn: metersToEntry > 0 ? metersToEntry : metersToExit,
+    showLanes: onRoute && hasLanes && metersToEntry < pace.lanesMeters,
     remainingMeters: line.lengthMeters - alongMeters,
     remainingSeconds,
     arrivalMs: moment.nowMs + remainingSeconds * 1000,
@@ -79,6 +80,6 @@ export function progressOf(state: EngineState, moment: Moment): GuidanceProgress
     speedLimit: onRoute ? speedLimitAt(course, alongMeters) : null,
     estimated: estimateMeters !== null,
     offerEnd: hasStoppedShort(state, moment),
-    zoom: zoomFor(pace, onRoute ? metersToTurn : Infinity),
+    zoom: zoomFor(pace, onRoute ? metersToEntry : Infinity),
   };
 }

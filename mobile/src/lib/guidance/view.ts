@@ -9,6 +9,7 @@ export interface GuidanceProgress {
   alongMeters: number;
   /** The step whose maneuver comes next, or the roundabout being driven. */
   stepIndex: number;
+  /** On a roundabout, to its exit. */
   metersToTurn: number;
   /** Near enough to the turn for its lanes to matter. */
   showLanes: boolean;

@@ -157,14 +157,15 @@ test("scenario 26: in left-hand traffic the card's roundabout and U-turn are mir
   }
 });
 
-test("a roundabout's card stays up until its exit, and the next turn waits for that", async () => {
+test("a roundabout's card counts down to its exit, and the next turn waits for that", async () => {
   const roundabout = { exit: 2, turnDegrees: 90, exitPointIndex: 64 };
   const route = routeThrough("0,0 0,1500 600,1500 600,3000", {
     steps: { 1: { maneuver: "roundabout", roundabout } },
   });
   const phone = await startTrip(route);
   await phone.go("0,0 0,1500 90,1500", { mps: 8 });
-  assert.deepEqual([phone.progress().stepIndex, phone.progress().metersToTurn], [1, 0]);
+  assert.equal(phone.progress().stepIndex, 1);
+  assertNear(phone.progress().metersToTurn, 10, 3);
   assert.equal(phone.timesSaid(/Street 2/), 0);
   await phone.go("90,1500 114,1500", { mps: 8 });
   assert.equal(phone.progress().stepIndex, 2);
