@@ -13,7 +13,7 @@ export interface Sheet {
   subject: "phone" | "car";
 }
 
-const NEAR_TURN_METERS = 130;
+const NEAR_TURN_METERS = 105;
 
 const core: Tour = async function* (phone, destination) {
   await phone.open();
@@ -25,7 +25,7 @@ const core: Tour = async function* (phone, destination) {
   await phone.page.evaluate(async (meters) => {
     const { guidance } = elseway.runtime.stores;
     do await elseway.simulator.step(1);
-    while ((guidance.getState().progress?.metersToTurn ?? 0) > meters);
+    while (Math.abs((guidance.getState().progress?.metersToTurn ?? meters) - meters) > 20);
   }, NEAR_TURN_METERS);
   yield "guidance";
 };
