@@ -69,11 +69,20 @@ function toNumber(text: string): number {
   return NUMBER.test(plain) ? Number(plain.replace(",", ".")) : NaN;
 }
 
+/** In a row whose latitude is 37.39, "1,023" is not a little over one. */
+function checkDecimalMark(row: Row, column: string): void {
+  const [mark, rowMark] = [column, "lat"].map((name) => /[.,]/.exec(row.cell(name))?.[0]);
+  if (mark && rowMark && mark !== rowMark) {
+    refuse(row, column, `written with "${rowMark}" for decimals and no thousands separator`);
+  }
+}
+
 /** Null where the recorder had no value. */
 function numberIn(row: Row, column: string, limit: number = Infinity): number | null {
   if (UNKNOWN.test(row.cell(column))) return null;
   const value = toNumber(row.cell(column));
   if (Number.isNaN(value)) refuse(row, column, "a number");
+  checkDecimalMark(row, column);
   if (Math.abs(value) > limit) refuse(row, column, `from -${limit} to ${limit}`);
   return value;
 }

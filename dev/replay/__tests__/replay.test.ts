@@ -109,3 +109,10 @@ test("a faulty route is refused with the field at fault", () => {
     assert.throws(() => parseRoute(text, "walk"), message);
   }
 });
+
+test("a thousands separator is refused, and never read as a decimal mark", () => {
+  const accuracyIn = (row) => parseTrace(`ts;lat;lon;accuracy_m\n${row}`)[0].accuracyMeters;
+  assert.equal(accuracyIn("1;37,39;-122,08;1,023"), 1.023);
+  assert.throws(() => accuracyIn("1;37.39;-122.08;1,023"), /line 2: accuracy_m .* thousands/);
+  assert.throws(() => accuracyIn("1;37,39;-122,08;1.023"), /line 2: accuracy_m .* thousands/);
+});
