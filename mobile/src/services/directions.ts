@@ -1,6 +1,6 @@
 import type { LatLng, RouteOption, TravelMode } from "@elseway/shared";
 import type { Fix } from "@/lib/fix";
-import { resolveUnits } from "@/lib/units";
+import { routeRequest } from "@/lib/routeRequest";
 import type { Stores } from "@/store/stores";
 import type { Services } from "./types";
 
@@ -16,20 +16,11 @@ export function createDirectionsService(
   stores: Stores,
 ): DirectionsService {
   return {
-    find({ lat, lng, heading, speedMps }, to, mode, signal) {
-      const { avoidTolls, avoidHighways, units } = stores.settings.getState();
+    find({ lat, lng, heading, speedMps }, destination, mode, signal) {
       const moving = (speedMps ?? 0) >= MOVING_MPS && heading !== null && heading >= 0;
-      return api.routes(
-        {
-          origin: { lat, lng, heading: moving ? heading : undefined },
-          destination: { lat: to.lat, lng: to.lng },
-          mode,
-          avoidTolls,
-          avoidHighways,
-          units: resolveUnits(units, locale),
-        },
-        signal,
-      );
+      const origin = { lat, lng, heading: moving ? heading : undefined };
+      const body = routeRequest({ origin, destination, mode }, stores.settings.getState(), locale);
+      return api.routes(body, signal);
     },
   };
 }

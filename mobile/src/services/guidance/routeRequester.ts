@@ -1,6 +1,6 @@
 import type { RouteOption, RouteRequest } from "@elseway/shared";
 import { failureOf, type ApiFailure } from "@/lib/apiError";
-import { resolveUnits } from "@/lib/units";
+import { routeRequest } from "@/lib/routeRequest";
 import type { ActiveTrip } from "@/store/guidanceStore";
 import type { Stores } from "@/store/stores";
 import type { Services } from "../types";
@@ -40,17 +40,8 @@ export function createRouteRequester(
       withdraw();
       const request = new AbortController();
       inFlight = request;
-      const { avoidTolls, avoidHighways, units } = settings.getState();
-      const body: RouteRequest = {
-        origin,
-        destination: { lat: destination.lat, lng: destination.lng },
-        mode,
-        avoidTolls,
-        avoidHighways,
-        units: resolveUnits(units, locale),
-        alternatives: false,
-      };
-      api.routes(body, request.signal).then(
+      const body = routeRequest({ origin, destination, mode }, settings.getState(), locale);
+      api.routes({ ...body, alternatives: false }, request.signal).then(
         ([route]) => deliver(request, () => onRoute(route)),
         (error: unknown) => deliver(request, () => onFailure(failureOf(error))),
       );
