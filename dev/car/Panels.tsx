@@ -7,7 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { Label } from "@/components/Label";
 import { layout } from "@/components/layout";
 import { ListRow } from "@/components/ListRow";
-import { RouteCard } from "@/components/routes/RouteCard";
+import { RouteList } from "@/components/routes/RouteList";
 import { Section } from "@/components/Section";
 import { Spinner } from "@/components/Spinner";
 import type { CarIntent, CarMessage, CarPreview, CarSection } from "@/lib/car/screen";
@@ -89,16 +89,11 @@ export function PreviewPanel({
           {destination.name}
         </Label>
       </View>
-      <View role="radiogroup" aria-label="Routes" style={layout.stack}>
-        {routes.map((route) => (
-          <RouteCard
-            key={route.id}
-            route={route}
-            chosen={route === chosen}
-            onPress={() => send({ kind: "choose-route", routeId: route.id })}
-          />
-        ))}
-      </View>
+      <RouteList
+        routes={routes}
+        chosen={chosen}
+        onChoose={(routeId) => send({ kind: "choose-route", routeId })}
+      />
       <ActionButton
         kind="primary"
         icon="directions"

@@ -1,6 +1,5 @@
 import { TRAVEL_MODES, type Place, type TravelMode } from "@elseway/shared";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import { MODE_LABELS } from "@/data/wording";
 import { usePlaceCamera } from "@/hooks/usePlaces";
 import { usePreviewScene } from "@/hooks/usePreviewScene";
@@ -9,13 +8,12 @@ import { useSelect } from "@/hooks/useRuntime";
 import { FAILURE_TEXT, failureOf } from "@/lib/apiError";
 import type { MapCamera } from "@/services/map/types";
 import { Banner } from "../Banner";
-import { layout } from "../layout";
 import { PositionWanted } from "../map/LocationBanner";
 import { MapScreen } from "../map/MapScreen";
 import { Segments } from "../Segments";
 import { FailureMessage, StateMessage } from "../StateMessage";
 import { TitleBar } from "../TitleBar";
-import { RouteCard } from "./RouteCard";
+import { RouteList } from "./RouteList";
 import { StartButton } from "./StartButton";
 import { PanelScroll } from "../PanelScroll";
 
@@ -44,16 +42,7 @@ function RouteChoices({
         />
       )}
       {warning && <Banner icon="warning" text={warning} />}
-      <View role="radiogroup" aria-label="Routes" style={layout.stack}>
-        {routes.map((route) => (
-          <RouteCard
-            key={route.id}
-            route={route}
-            chosen={route === chosen}
-            onPress={() => choose(route.id)}
-          />
-        ))}
-      </View>
+      <RouteList routes={routes} chosen={chosen} onChoose={choose} />
     </>
   );
 }
