@@ -1,6 +1,7 @@
 import { movePoint } from "@elseway/shared";
 import { randomLcg, randomNormal } from "d3-random";
 import type { Fix } from "@/lib/fix";
+import { canLocate } from "@/lib/locationNeed";
 import { roundTo } from "@/lib/units";
 import type { SimulatorControls } from "./controls";
 import { isInTunnel, type Traveller } from "./traveller";
@@ -25,8 +26,7 @@ export function createReceiver(seed: number): Receiver {
 
   return (traveller, timeMs, { access, weakSignal, tunnelsBlockSignal, noiseMeters }) => {
     const { point, speedMps, heading } = traveller;
-    const isAllowed = access.permission === "while-in-use" || access.permission === "always";
-    if (!isAllowed || !access.switchedOn) return null;
+    if (!canLocate(access)) return null;
     if (tunnelsBlockSignal && isInTunnel(traveller)) return null;
 
     if (!access.precise) {

@@ -10,6 +10,11 @@ export function isAllowed(access: LocationAccess | null): boolean {
   return access?.permission === "while-in-use" || access?.permission === "always";
 }
 
+/** Whether the phone would report any position, even an approximate one. */
+export function canLocate(access: LocationAccess): boolean {
+  return isAllowed(access) && access.switchedOn;
+}
+
 export function locationNeed(access: LocationAccess | null): LocationNeed | null {
   if (!access) return null;
   if (!access.switchedOn) return { text: "Location is switched off.", action: "Settings" };

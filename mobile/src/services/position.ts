@@ -1,6 +1,6 @@
 import { metersBetween } from "@elseway/shared";
 import type { Fix, LocationAccess } from "@/lib/fix";
-import { isAllowed } from "@/lib/locationNeed";
+import { canLocate, isAllowed } from "@/lib/locationNeed";
 import type { Stores } from "@/store/stores";
 import type { Services } from "./types";
 
@@ -36,7 +36,7 @@ export function createPositionService(services: Services, stores: Stores): Posit
   async function takeAccess(answer: Promise<LocationAccess>): Promise<void> {
     try {
       const locationAccess = await answer;
-      const usable = isAllowed(locationAccess) && locationAccess.switchedOn;
+      const usable = canLocate(locationAccess);
       stores.device.setState(usable ? { locationAccess } : { locationAccess, fix: null });
       if (usable) await location.watch();
     } catch (error) {

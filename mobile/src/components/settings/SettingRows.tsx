@@ -4,6 +4,7 @@ import { Switch } from "react-native-paper";
 import { useSelect } from "@/hooks/useRuntime";
 import { useInk } from "@/hooks/useWorld";
 import { useWorldSound } from "@/hooks/useWorldSound";
+import { clamp } from "@/lib/guidance/line";
 import { size, space } from "@/theme";
 import type { IconName } from "@/worlds/types";
 import { Icon } from "../Icon";
@@ -60,7 +61,7 @@ export function VolumeRow(): ReactNode {
   const level = Math.round(volume * VOLUME_STEPS);
 
   function nudge(by: number): void {
-    change({ volume: Math.min(VOLUME_STEPS, Math.max(0, level + by)) / VOLUME_STEPS });
+    change({ volume: clamp(level + by, 0, VOLUME_STEPS) / VOLUME_STEPS });
     play("sample");
   }
 
