@@ -16,7 +16,7 @@ export interface Quantity {
   unit: string;
 }
 
-const METERS_PER_MILE = 1609.344;
+export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
 
 const MILE_REGIONS = new Set("US GB LR MM PR GU VI AS MP IM JE GG".split(" "));

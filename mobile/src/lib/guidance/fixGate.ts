@@ -6,6 +6,8 @@ const WILD_METERS = 200;
 const WILD_MPS = 70;
 /** A fix older than this is no straggler: the phone's clock may have been set back. */
 const CLOCK_CHANGE_MS = 10 * 60_000;
+/** Fixes that were dated before a clock change can go on coming for this long. */
+const IN_TRANSIT_MS = 15_000;
 
 export interface Sighting extends LatLng {
   timeMs: number;
@@ -20,6 +22,8 @@ export interface FixGate {
   suspects: Fix[];
   /** Added to every fix's time, so that time runs on after the clock is set back. */
   shiftMs: number;
+  /** Until `last` is this recent, a fix of any age may show that the clock was set back. */
+  doubtsClockUntilMs: number;
 }
 
 export interface Admission {
@@ -30,7 +34,12 @@ export interface Admission {
 }
 
 export function openGate(last: Sighting, hasFix: boolean): FixGate {
-  return { last, hasFix, suspects: [], shiftMs: 0 };
+  return { last, hasFix, suspects: [], shiftMs: 0, doubtsClockUntilMs: -Infinity };
+}
+
+/** From the fixes alone, a short step back of the clock looks like old fixes coming again. */
+export function doubtClock(gate: FixGate): FixGate {
+  return { ...gate, doubtsClockUntilMs: gate.last.timeMs + IN_TRANSIT_MS };
 }
 
 export function secondsBetween(earlier: Sighting, later: Sighting): number {
@@ -58,9 +67,10 @@ export function admit(gate: FixGate, given: Fix): Admission {
   const fix = shifted(given, gate.shiftMs);
   const lateMs = gate.last.timeMs - fix.timeMs;
   const isLate = gate.hasFix && lateMs >= 0;
-  if (isLate && lateMs < CLOCK_CHANGE_MS) return ignored;
+  const mayBeSetBack = lateMs >= CLOCK_CHANGE_MS || gate.last.timeMs < gate.doubtsClockUntilMs;
+  if (isLate && !mayBeSetBack) return ignored;
   if (!isLate && isReachable(gate.last, fix)) {
-    const next = { last: fix, hasFix: true, suspects: [], shiftMs: gate.shiftMs };
+    const next = { ...gate, last: fix, hasFix: true, suspects: [] };
     return { gate: next, accepted: [fix], jumped: false };
   }
 

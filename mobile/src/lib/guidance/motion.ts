@@ -36,6 +36,11 @@ export function isStanding({ speedMps }: { speedMps: number }): boolean {
   return speedMps < STANDING_MPS;
 }
 
+/** The device itself says so. A speed worked out from positions can come from their jitter. */
+export function reportsMoving({ speedMps, speedInferred }: Motion): boolean {
+  return !speedInferred && !isStanding({ speedMps });
+}
+
 export function secondsStopped(motion: Motion): number {
   return isStanding(motion) ? secondsBetween(motion.spot, motion) : 0;
 }

@@ -1,11 +1,13 @@
 import { metersBetween, type LatLng } from "@elseway/shared";
 import { clamp } from "./line";
-import type { Motion } from "./motion";
+import { reportsMoving, type Motion } from "./motion";
 import { ARRIVAL_METERS } from "./rules";
 import type { Track } from "./track";
 
 const LEAST_MOVE_METERS = 30;
 const LEAST_MOVE_ACCURACIES = 3;
+/** Of the many fixes in a long stop, some pair is over 30 m apart. */
+const LEAST_UNREPORTED_MOVE_METERS = 60;
 /** With a corner in it, the route inside the arrival circle is longer than its radius. */
 const ARRIVAL_BEND_METERS = 15;
 
@@ -60,8 +62,9 @@ export function count(odometer: Odometer, before: Track, after: Track, fix: Moti
 
   const movedMeters = metersSinceMark(odometer, fix);
   if (status !== "on") {
-    // If the leap was real, a later fix will be as far from the mark.
-    if (fix.hasLeapt) return { ...odometer, countedMeters: null };
+    const mayBeJitter = !reportsMoving(fix) && movedMeters <= LEAST_UNREPORTED_MOVE_METERS;
+    // If the move was real, a later fix will be as far from the mark.
+    if (fix.hasLeapt || mayBeJitter) return { ...odometer, countedMeters: null };
     const mark = movedMeters > 0 ? here : odometer.mark;
     return { meters: odometer.meters + movedMeters, countedMeters: null, mark };
   }

@@ -1,5 +1,5 @@
 import type { Step } from "@elseway/shared";
-import { stepAhead, stepOnCard, type Course } from "./course";
+import { stepAhead, stepOnCard, stretchAt, type Course } from "./course";
 import type { Prompt } from "./events";
 import { isStanding } from "./motion";
 import type { ModeRules } from "./rules";
@@ -23,9 +23,19 @@ const CHAIN_SECONDS = 6;
 /** A turn this soon after a chained one may come before the next fix does. */
 const NO_FIX_SECONDS = 2;
 const LONGEST_CHAIN = 3;
+/** A receiver coasts through a tunnel shorter than this. */
+const UNDERPASS_METERS = 100;
+const TUNNEL_STAGE = -1;
+/** A turn that was named this recently needs no reminder at a tunnel. */
+const REMEMBERED_MS = 10_000;
 
 export interface VoiceStep {
   voice: Voice;
+  prompt: Prompt;
+}
+
+interface DuePrompt {
+  cue: Cue;
   prompt: Prompt;
 }
 
@@ -92,7 +102,7 @@ function turnPrompt(
   alongMeters: number,
   travel: Travel,
   isFacingAway: boolean,
-): { cue: Cue; prompt: Prompt } | null {
+): DuePrompt | null {
   const { rules, route, turnMeters } = course;
   // A route can start on top of its first turn, which must still be spoken.
   const isAtStart = alongMeters < rules.cardHoldMeters && !isSpent(voice, FIRST_TURN);
@@ -125,6 +135,35 @@ function turnPrompt(
   return { cue, prompt: { turns, meters: cue.stage === stages.length - 1 ? null : meters } };
 }
 
+/** No fix may come in a tunnel, so a maneuver whose prompt falls in one is announced at its mouth. */
+function tunnelPrompt(
+  voice: Voice,
+  course: Course,
+  alongMeters: number,
+  travel: Travel,
+): DuePrompt | null {
+  const stepIndex = stepOnCard(course, alongMeters);
+  const turnMeters = course.turnMeters[stepIndex];
+  const leadMeters = stageMeters(course.rules, travel)[course.rules.earlyPromptMeters.length];
+  const tunnel = stretchAt(course.tunnels, turnMeters - leadMeters);
+  if (!tunnel || tunnel.toMeters - tunnel.fromMeters < UNDERPASS_METERS) return null;
+
+  const step = course.route.steps[stepIndex];
+  const meters = turnMeters - alongMeters;
+  const mouthMeters = Math.abs(tunnel.fromMeters - alongMeters);
+  // Other speech is cut short only at the last chance.
+  const dueMeters = isSpeaking(voice, travel.timeMs)
+    ? travel.speedMps * travel.intervalSeconds
+    : leadMeters;
+  const { spent, latest } = voice;
+  const wasSaid =
+    spent.some((cue) => cue.stepIndex === stepIndex && cue.stage === TUNNEL_STAGE) ||
+    (latest.prompt?.turns.includes(step) && travel.timeMs - latest.atMs < REMEMBERED_MS);
+  if (mouthMeters >= dueMeters || wasSaid || meters < LEAST_SPOKEN_METERS) return null;
+  const prompt = { turns: chainFrom(course, stepIndex, travel, LONGEST_CHAIN), meters };
+  return { cue: { stepIndex, stage: TUNNEL_STAGE }, prompt };
+}
+
 /** The way to set off, with the first turn if that is already due. */
 export function departurePrompt(course: Course, timeMs: number): VoiceStep {
   const silent = { ...freshVoice(-Infinity), spent: [DEPARTURE] };
@@ -147,7 +186,9 @@ export function duePrompt(
   if (fit === "none" || strikes > 0) return null;
   const { timeMs } = travel;
   const isFacingAway = fit === "doubtful";
-  const due = turnPrompt(voice, course, alongMeters, travel, isFacingAway);
+  const due =
+    turnPrompt(voice, course, alongMeters, travel, isFacingAway) ??
+    (isFacingAway ? null : tunnelPrompt(voice, course, alongMeters, travel));
   // On a new route, left and right mean nothing until the user is going its way.
   const isNewRoute = voice.spent.length === 0 && alongMeters < ORIGIN_ERROR_METERS;
   const needsDeparture = isNewRoute && (isFacingAway || isStanding(travel));

@@ -1,5 +1,5 @@
 import type { Step, Units } from "@elseway/shared";
-import { METERS_PER_FOOT, roundTo } from "../units";
+import { METERS_PER_FOOT, METERS_PER_MILE, roundTo } from "../units";
 import type { Arrival, Prompt } from "./events";
 import { actionOf, compassPointOf, exitNumberOf } from "./wording";
 
@@ -9,9 +9,17 @@ const SPOKEN_STEP = 50;
 const HALF_MILE_METERS = 800;
 const CHARACTERS_PER_SECOND = 15;
 
+function inTenths(amount: number, unit: string): string {
+  const rounded = Number(amount.toFixed(1));
+  return `${rounded} ${unit}${rounded === 1 ? "" : "s"}`;
+}
+
 function spokenDistance(meters: number, units: Units): string {
   const rounded = roundTo(meters, SPOKEN_STEP);
-  if (units === "km") return `${rounded} metres`;
+  if (units === "km") {
+    return rounded < 1000 ? `${rounded} metres` : inTenths(meters / 1000, "kilometre");
+  }
+  if (rounded > HALF_MILE_METERS) return inTenths(meters / METERS_PER_MILE, "mile");
   if (rounded === HALF_MILE_METERS) return "half a mile";
   return `${roundTo(meters / METERS_PER_FOOT, SPOKEN_STEP)} feet`;
 }

@@ -4,6 +4,7 @@ import { bookmarkOf, resume } from "@/lib/guidance/bookmark";
 import { planCourse, type Course } from "@/lib/guidance/course";
 import { advance, begin, failRequest, takeRoute } from "@/lib/guidance/engine";
 import type { GuidanceEvent } from "@/lib/guidance/events";
+import { doubtClock } from "@/lib/guidance/fixGate";
 import { noticeOf } from "@/lib/guidance/notice";
 import { followsCompass, progressOf, SILENCE_SECONDS } from "@/lib/guidance/progress";
 import { arrivalText, promptText, REROUTING_TEXT } from "@/lib/guidance/speechText";
@@ -66,6 +67,8 @@ export function createRunningTrip(
   let state = opening.state;
   let compass: number | null = null;
   let savedMeters = 0;
+  /** The clock has been set back if it reads earlier than this. */
+  let latestMs = standing?.bookmark.lastFix?.timeMs ?? openedAtMs;
   /** By the clock, when each thing last happened. */
   const lastMs = {
     heard: openedAtMs,
@@ -161,7 +164,10 @@ export function createRunningTrip(
       if (!standing) announcer.play("start");
     },
     update(fixes) {
-      if (fixes.length > 0) lastMs.heard = clock.nowMs();
+      const nowMs = clock.nowMs();
+      if (nowMs < latestMs) state = { ...state, gate: doubtClock(state.gate) };
+      latestMs = nowMs;
+      if (fixes.length > 0) lastMs.heard = nowMs;
       apply(advance(state, fixes, { online: stores.device.getState().online }));
     },
     tick() {
