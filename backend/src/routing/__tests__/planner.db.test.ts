@@ -137,6 +137,11 @@ describe("the ends of a trip", () => {
     assertAt(await best(...trip), -1, at(2300, 1040));
   });
 
+  it("finds a route even if no road in the direction of travel leads anywhere", async () => {
+    const trip = [{ ...at(2445, 1040), heading: 90 }, at(150, 100)];
+    for (const mode of TRAVEL_MODES) assertAt(await best(...trip, { mode }), 0, at(2300, 1040));
+  });
+
   it("starts on a motorway only if the traveller is on it, and never ends on one", async () => {
     assertAt(await best(at(1550, 2450), at(150, 100)), 0, at(1550, 2300));
     assertAt(await best(at(1550, 2503), at(150, 100)), 0, at(1550, 2500));
