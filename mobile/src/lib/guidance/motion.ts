@@ -22,6 +22,7 @@ export interface Motion extends Fix {
   /** Null while standing, or until a move shows it. */
   heading: number | null;
   speedInferred: boolean;
+  headingInferred: boolean;
   /** Since the fix before. */
   gapSeconds: number;
   /** Further from the fix before than the user can have gone, so one of the two is a stray. */
@@ -82,8 +83,9 @@ export function readMotion(previous: Motion | null, fix: Fix, rules: ModeRules):
   const { spot = fix, headingSpot = fix, heading: lastHeading = null } = previous ?? {};
   const reportedMps = reportedSpeed(fix);
   const speedMps = reportedMps ?? (previous ? inferSpeed(previous, fix, rules) : 0);
+  const reportedDegrees = reportedHeading(fix);
   const newHeading =
-    reportedHeading(fix) ?? (hasLeft(headingSpot, fix) ? bearingBetween(headingSpot, fix) : null);
+    reportedDegrees ?? (hasLeft(headingSpot, fix) ? bearingBetween(headingSpot, fix) : null);
   const gapSeconds = previous ? secondsBetween(previous, fix) : 0;
   return {
     lat: fix.lat,
@@ -93,6 +95,7 @@ export function readMotion(previous: Motion | null, fix: Fix, rules: ModeRules):
     speedMps,
     heading: isStanding({ speedMps }) ? null : (newHeading ?? lastHeading),
     speedInferred: reportedMps === null,
+    headingInferred: reportedDegrees === null,
     gapSeconds,
     hasLeapt: previous !== null && isLeap(previous, fix, rules),
     spot: (reportedMps ?? 0) >= CLEARLY_MOVING_MPS || hasLeft(spot, fix) ? fix : spot,

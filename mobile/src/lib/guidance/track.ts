@@ -15,6 +15,8 @@ const HARBOUR_METERS = 500;
 const BERTH_METERS = 20;
 /** A heading that wobbles is not enough to leave a place that still fits. */
 const CONVINCING_RUN_METERS = 10;
+/** A heading is inferred once in 20 m, and one noisy fix can turn it right round. */
+const CONVINCING_INFERRED_RUN_METERS = 40;
 
 /** Where the user is in relation to the route. */
 export interface Track {
@@ -91,6 +93,15 @@ function leave(track: Track): Track {
   return { ...track, status: track.recentMeters.length > 0 ? "off" : "approaching", fit: "none" };
 }
 
+function isConvincing(run: Run, { fit, position }: Track, { headingInferred }: Motion): boolean {
+  if (run.fixes < AGREEING_FIXES) return false;
+  if (fit !== "doubtful") return true;
+  const isFar = Math.abs(run.alongMeters - position.alongMeters) > LEAP_METERS;
+  const neededMeters =
+    isFar && headingInferred ? CONVINCING_INFERRED_RUN_METERS : CONVINCING_RUN_METERS;
+  return run.alongMeters - run.fromMeters >= neededMeters;
+}
+
 export function follow(
   before: Track,
   motion: Motion,
@@ -111,8 +122,7 @@ export function follow(
 
   const run = extendRun(before.run, motion, course, limitMeters);
   const track = { ...nearby, run };
-  const neededMeters = track.fit === "doubtful" ? CONVINCING_RUN_METERS : -Infinity;
-  if (run && run.fixes >= AGREEING_FIXES && run.alongMeters - run.fromMeters >= neededMeters) {
+  if (run && isConvincing(run, track, motion)) {
     const isLeap = run.alongMeters > reachMeters + LEAP_METERS;
     if (!isLeap || (mayLeap && track.status !== "on")) {
       const position = positionAt(run.alongMeters, motion.speedMps, motion.timeMs);

@@ -71,6 +71,19 @@ test("a phone that reports no speed still earns its way off the route", async ()
   assertNear(phone.progress().drivenMeters, 1680, 100);
 });
 
+test("a heading guessed from two noisy fixes causes no jump where the route crosses itself", async () => {
+  const phone = await startTrip("0,0 600,0 600,-200 300,-200 300,600");
+  const blind = { speedMps: 0, heading: 0 };
+  await phone.go("0,0 600,0 600,-200 300,-200 300,-14", { mps: 7, ...blind });
+  await phone.fix([276, -12], blind);
+  await phone.fix([298, -4], blind);
+  await phone.fix([304, 2], blind);
+  await phone.fix([310, 7], blind);
+  assertNear(phone.progress().alongMeters, 1307, 20);
+  await phone.go("300,7 300,200", blind);
+  assert.equal(phone.requests.length, 0);
+});
+
 test("a turn in a tunnel is announced once at the mouth, while there is still a fix", async () => {
   for (const [turnMeters, units, distance] of [
     [1500, "km", "550 metres"],
