@@ -1,5 +1,6 @@
 import {
   bearingBetween,
+  clamp,
   metersBetween,
   movePoint,
   turnBetween,
@@ -8,7 +9,7 @@ import {
   type TravelMode,
 } from "@elseway/shared";
 import { planCourse, stepAhead, stretchAt, type Course } from "@/lib/guidance/course";
-import { bearingAt, clamp, pointAt } from "@/lib/guidance/line";
+import { bearingAt, pointAt } from "@/lib/guidance/line";
 import { cheapest, passesNear } from "@/lib/guidance/passes";
 
 interface Gait {

@@ -1,4 +1,4 @@
-import { decodeLine, rulerAt, turnBetween, type LngLat } from "@elseway/shared";
+import { clamp, decodeLine, rulerAt, turnBetween, type LngLat } from "@elseway/shared";
 import type { OsrmClass, OsrmIntersection, OsrmRoute, OsrmStep } from "./osrm";
 import { roadNameOf } from "./roadNames";
 
@@ -113,5 +113,5 @@ export function turnAcross(
   }
   bearings.push(bearingOver(line, toIndex, nearMeters, farMeters));
   const degrees = bearings.slice(1).reduce((sum, to, i) => sum + turnBetween(bearings[i], to), 0);
-  return Math.max(-180, Math.min(180, Math.round(degrees)));
+  return clamp(Math.round(degrees), -180, 180);
 }

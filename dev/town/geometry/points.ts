@@ -1,3 +1,5 @@
+import { clamp } from "@elseway/shared";
+
 /** Metres east and north of the town's centre. */
 export type Point = readonly [x: number, y: number];
 
@@ -24,7 +26,7 @@ export function between(a: Point, b: Point, share = 0.5): Point {
 export function closestOnSegment(point: Point, a: Point, b: Point): Point {
   const [dx, dy] = [b[0] - a[0], b[1] - a[1]];
   const share = ((point[0] - a[0]) * dx + (point[1] - a[1]) * dy) / (dx * dx + dy * dy);
-  return between(a, b, Math.min(1, Math.max(0, share)));
+  return between(a, b, clamp(share, 0, 1));
 }
 
 /** Where the segment from `a` to `b` crosses or touches the one from `c` to `d`. */

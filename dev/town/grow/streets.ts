@@ -1,3 +1,4 @@
+import { clamp } from "@elseway/shared";
 import type { Hit, LineIndex } from "../geometry/lineIndex";
 import { endOf, lengthOf, poseAlong, type Line, type Pose } from "../geometry/lines";
 import { angleTo, distance, QUARTER_TURN, step, type Point } from "../geometry/points";
@@ -58,7 +59,7 @@ function trace(ground: Ground, start: Pose, district: District): Line {
 
   for (let meters = 0; meters < longestStreetMeters; meters += STEP_METERS) {
     const flow = flowAt({ point, angle }, district, chance);
-    angle += Math.max(-SHARPEST_BEND, Math.min(SHARPEST_BEND, flow.angle - angle));
+    angle += clamp(flow.angle - angle, -SHARPEST_BEND, SHARPEST_BEND);
     const [hit] = network.index.across(
       step(point, angle, 1),
       step(point, angle, LOOK_AHEAD_METERS),

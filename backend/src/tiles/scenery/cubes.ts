@@ -1,3 +1,4 @@
+import { clamp } from "@elseway/shared";
 import type { LayerFeature } from "../mvt";
 import { type Point, TILE_POINTS } from "../tileGrid";
 import { diceAt } from "./chance";
@@ -123,7 +124,7 @@ export function stackCubes(
         owner === undefined ? cottageBySquare.get(squareOf(middle)) : buildings[owner].fields;
       if (!built) continue;
       const { height, variant } = built;
-      const ownSteps = Math.max(1, Math.min(MAX_STEPS, Math.floor(height / STEP_METERS)));
+      const ownSteps = clamp(Math.floor(height / STEP_METERS), 1, MAX_STEPS);
       const extraSteps = diceAt(terrain.tile, column, row)() < RAISED_SHARE ? 1 : 0;
       const steps = Math.min(ownSteps + extraSteps, maxStepsAt(terrain, middle));
       if (steps < 1) continue;

@@ -1,4 +1,5 @@
 /** A coarse grid over a tile and its margin. A pixel is an index into arrays of `PIXEL_COUNT`. */
+import { clamp } from "@elseway/shared";
 import { MARGIN_POINTS, type Point, TILE_POINTS } from "../tileGrid";
 
 export const PIXEL_POINTS = 2;
@@ -13,7 +14,7 @@ function toPixels(points: number): number {
 
 /** The first row or column whose centre is at or past the coordinate. */
 function firstFrom(points: number): number {
-  return Math.min(SIDE, Math.max(0, Math.ceil(toPixels(points) - 0.5)));
+  return clamp(Math.ceil(toPixels(points) - 0.5), 0, SIDE);
 }
 
 export function pixelAt(x: number, y: number): number {

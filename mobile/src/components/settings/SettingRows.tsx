@@ -1,10 +1,10 @@
+import { clamp } from "@elseway/shared";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { useSelect } from "@/hooks/useRuntime";
 import { useInk } from "@/hooks/useWorld";
 import { useWorldSound } from "@/hooks/useWorldSound";
-import { clamp } from "@/lib/guidance/line";
 import { size, space } from "@/theme";
 import type { IconName } from "@/worlds/types";
 import { Icon } from "../Icon";

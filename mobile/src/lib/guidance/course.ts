@@ -1,5 +1,5 @@
-import type { LatLng, RouteOption, Span, TravelMode } from "@elseway/shared";
-import { clamp, countUpTo, lineOf, type MeasuredLine } from "./line";
+import { clamp, type LatLng, type RouteOption, type Span, type TravelMode } from "@elseway/shared";
+import { countUpTo, lineOf, type MeasuredLine } from "./line";
 import type { Stretch } from "./passes";
 import { MODE_RULES, type ModeRules } from "./rules";
 

@@ -1,5 +1,6 @@
 import {
   bearingBetween,
+  clamp,
   decodeLine,
   metersBetween,
   toLatLng,
@@ -50,10 +51,6 @@ export function countUpTo(values: ArrayLike<number>, limit: number): number {
     else high = middle;
   }
   return low;
-}
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
 }
 
 /** The index of the point that starts the segment at this distance. Empty segments are skipped. */

@@ -1,5 +1,4 @@
-import { metersBetween, type LatLng } from "@elseway/shared";
-import { clamp } from "./line";
+import { clamp, metersBetween, type LatLng } from "@elseway/shared";
 import { reportsMoving, type Motion } from "./motion";
 import { ARRIVAL_METERS } from "./rules";
 import type { Track } from "./track";

@@ -1,6 +1,6 @@
-import { metersBetween, turnBetween } from "@elseway/shared";
+import { clamp, metersBetween, turnBetween } from "@elseway/shared";
 import type { Course } from "./course";
-import { clamp, pointAt } from "./line";
+import { pointAt } from "./line";
 import { isStanding, PREDICTABLE_SECONDS, trustIn, type Motion } from "./motion";
 import { cheapest, type Pass } from "./passes";
 import type { ModeRules } from "./rules";

@@ -1,4 +1,4 @@
-import { clamp } from "../guidance/line";
+import { clamp } from "@elseway/shared";
 import type { MapContent } from "./content";
 import { DEVICE_PACE_MS, type PuckPose } from "./glide";
 import {

@@ -1,5 +1,12 @@
-import { boundsOf, rulerAt, type Bounds, type RouteOption, type TileJson } from "@elseway/shared";
-import { clamp, lineOf, sliceLine, type MeasuredLine } from "../guidance/line";
+import {
+  boundsOf,
+  clamp,
+  rulerAt,
+  type Bounds,
+  type RouteOption,
+  type TileJson,
+} from "@elseway/shared";
+import { lineOf, sliceLine, type MeasuredLine } from "../guidance/line";
 import { mercator } from "./mercator";
 
 /** A box of tiles beside the route. The phone stores each as one offline pack. */

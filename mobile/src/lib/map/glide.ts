@@ -1,5 +1,5 @@
-import { metersBetween, turnBetween, type LatLng } from "@elseway/shared";
-import { clamp, pointAt, type MeasuredLine } from "../guidance/line";
+import { clamp, metersBetween, turnBetween, type LatLng } from "@elseway/shared";
+import { pointAt, type MeasuredLine } from "../guidance/line";
 import type { MapPuck } from "./content";
 import { mix, mixBearing } from "./pose";
 

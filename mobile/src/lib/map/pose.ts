@@ -1,5 +1,4 @@
-import { toLatLng, toLngLat, turnBetween, type Bounds, type LatLng } from "@elseway/shared";
-import { clamp } from "../guidance/line";
+import { clamp, toLatLng, toLngLat, turnBetween, type Bounds, type LatLng } from "@elseway/shared";
 import type { MapPadding } from "./content";
 import { mercator, scaleAt } from "./mercator";
 

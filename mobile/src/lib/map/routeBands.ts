@@ -2,8 +2,9 @@
  * The chosen route is drawn from three sources, nested round the puck. Only the near one, a few
  * hundred metres long, changes as the puck moves. So a frame costs the same on any length of route.
  */
+import { clamp } from "@elseway/shared";
 import type { FeatureCollection } from "geojson";
-import { clamp, countUpTo, segmentAt, sliceLine, type MeasuredLine } from "../guidance/line";
+import { countUpTo, segmentAt, sliceLine, type MeasuredLine } from "../guidance/line";
 import { collection, lineFeature, NOTHING } from "./geoJson";
 
 /** In drawing order. The middle one touches both others, so it lies lowest. */

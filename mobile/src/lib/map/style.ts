@@ -1,4 +1,4 @@
-import { rulerAt, type TileJson } from "@elseway/shared";
+import { clamp, rulerAt, type TileJson } from "@elseway/shared";
 import type {
   ExpressionSpecification,
   FilterSpecification,
@@ -6,7 +6,6 @@ import type {
   StyleSpecification,
   VectorSourceSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
-import { clamp } from "../guidance/line";
 import { chosenRoute, type MapContent } from "./content";
 import { mix } from "./pose";
 import { ROUTE_BANDS, type RouteBand, type RoutePart } from "./routeBands";

@@ -1,3 +1,4 @@
+import { clamp } from "@elseway/shared";
 import type { ArrowShape, Point } from "../arrowShapes";
 
 /** An arrow rebuilt from square blocks. Block 0,0 is centred in the box, so mirror images match. */
@@ -28,7 +29,7 @@ function blocksNear(points: Point[], margin: number, test: (block: Point) => boo
 function distanceToSegment([x, y]: Point, [fromX, fromY]: Point, [toX, toY]: Point): number {
   const [dx, dy] = [toX - fromX, toY - fromY];
   const share = ((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy || 1);
-  const along = Math.max(0, Math.min(1, share));
+  const along = clamp(share, 0, 1);
   return Math.hypot(x - fromX - along * dx, y - fromY - along * dy);
 }
 

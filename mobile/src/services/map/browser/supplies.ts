@@ -1,5 +1,5 @@
+import { clamp } from "@elseway/shared";
 import { addProtocol, setWorkerCount } from "maplibre-gl";
-import { clamp } from "@/lib/guidance/line";
 import type { BundledFile } from "@/worlds/assetTypes";
 import { createTileStore, type TileStore } from "./tileStore";
 import { createWorldFiles, type WorldFiles } from "./worldFiles";

@@ -1,8 +1,7 @@
-import { toLatLng } from "@elseway/shared";
+import { clamp, toLatLng } from "@elseway/shared";
 import type { CameraRef, ViewState } from "@maplibre/maplibre-react-native";
 import type { FeatureCollection } from "geojson";
 import { createStore, type StoreApi } from "zustand";
-import { clamp } from "@/lib/guidance/line";
 import { collection, NOTHING, pointFeature } from "@/lib/map/geoJson";
 import { DEVICE_PACE_MS } from "@/lib/map/glide";
 import type { Overlays } from "@/lib/map/overlays";
