@@ -1,5 +1,6 @@
 import { movePoint, type RouteOption } from "@elseway/shared";
 import { metersToDestination } from "@/lib/guidance/arrival";
+import { stretchAt } from "@/lib/guidance/course";
 import { lineOf, pointAt } from "@/lib/guidance/line";
 import { passesNear } from "@/lib/guidance/passes";
 import { ARRIVAL_METERS } from "@/lib/guidance/rules";
@@ -40,6 +41,7 @@ export async function findDetour(
   { point, heading }: Traveller,
   way: Way,
 ): Promise<RouteOption | null> {
+  if (stretchAt(way.course.ferries, way.alongMeters)) return null;
   for (const meters of TARGET_METERS[way.mode]) {
     // Some targets will lie at sea or outside the region.
     const replies = await Promise.allSettled(

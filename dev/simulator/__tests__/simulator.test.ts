@@ -116,6 +116,16 @@ test("with no street to leave by, there is no wrong turn", async (t) => {
   assert.equal(simulator.controls.getState().wrongTurn, "unavailable");
 });
 
+test("nobody takes a wrong turn off a ferry", async (t) => {
+  const { simulator, start } = await open(t);
+  start(
+    routeThrough("0,0 0,100 3000,100 3000,900", { steps: { 1: { maneuver: "ferry" } } }),
+    "drive",
+  );
+  await simulator.step(60);
+  assert.equal(await simulator.takeWrongTurn(), false);
+});
+
 test("a weak signal is reported, and causes no reroute", async (t) => {
   const phone = await open(t, { controls: { weakSignal: true } });
   phone.start(ROUTE, "drive");
