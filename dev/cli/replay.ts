@@ -1,41 +1,16 @@
 import { resolve } from "node:path";
-import { parseArgs } from "node:util";
-import { TRAVEL_MODES, travelModeSchema, type TravelMode } from "@elseway/shared";
+import { TRAVEL_MODES, travelModeSchema } from "@elseway/shared";
 import { InputError, readText } from "../replay/inputFile";
 import { replay } from "../replay/replay";
 import { parseRoute } from "../replay/routeFile";
 import { parseTrace } from "../replay/traceFile";
+import { readArguments, refuse } from "./support/arguments";
 
 const USAGE = `Usage: npm run -s replay -- --mode ${TRAVEL_MODES.join("|")} --route ROUTE TRACE.csv [TRACE.csv ...]
 
 Feeds recorded fixes through the app's guidance, as if offline, and prints one JSON line per trace.
   ROUTE      a GeoJSON LineString feature, or a saved RouteOption
   TRACE.csv  columns ts, lat, lon, accuracy_m and, where known, speed_mps and bearing_deg`;
-
-function readArguments(): { mode: TravelMode; routePath: string; tracePaths: string[] } {
-  try {
-    const { values, positionals } = parseArgs({
-      allowPositionals: true,
-      options: {
-        mode: { type: "string" },
-        route: { type: "string" },
-        help: { type: "boolean", short: "h" },
-      },
-    });
-    if (values.help) {
-      console.log(USAGE);
-      process.exit(0);
-    }
-    const mode = travelModeSchema.safeParse(values.mode?.toLowerCase()).data;
-    if (!mode) throw new Error(`--mode must be one of ${TRAVEL_MODES.join(", ")}.`);
-    if (!values.route) throw new Error("Give the planned route with --route.");
-    if (positionals.length === 0) throw new Error("Give at least one trace.");
-    return { mode, routePath: values.route, tracePaths: positionals };
-  } catch (error) {
-    console.error(`${(error as Error).message}\n\n${USAGE}`);
-    process.exit(2);
-  }
-}
 
 /** A file that can't be used is reported, and fails the command without stopping it. */
 async function read<Value>(path: string, parse: (text: string) => Value): Promise<Value | null> {
@@ -50,8 +25,16 @@ async function read<Value>(path: string, parse: (text: string) => Value): Promis
   }
 }
 
-const { mode, routePath, tracePaths } = readArguments();
-const route = await read(routePath, (text) => parseRoute(text, mode));
+const { values, positionals: tracePaths } = readArguments(USAGE, {
+  allowPositionals: true,
+  options: { mode: { type: "string" }, route: { type: "string" } },
+});
+const mode = travelModeSchema.safeParse(values.mode?.toLowerCase()).data;
+if (!mode) refuse(`--mode must be one of ${TRAVEL_MODES.join(", ")}.`, USAGE);
+if (!values.route) refuse("Give the planned route with --route.", USAGE);
+if (tracePaths.length === 0) refuse("Give at least one trace.", USAGE);
+
+const route = await read(values.route, (text) => parseRoute(text, mode));
 if (route) {
   for (const trace of tracePaths) {
     const fixes = await read(trace, parseTrace);

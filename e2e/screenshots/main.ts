@@ -1,19 +1,22 @@
 import { copyFile, mkdir } from "node:fs/promises";
 import { join, resolve } from "node:path";
-import { parseArgs } from "node:util";
 import { latLngSchema } from "@elseway/shared";
 import type { Browser } from "@playwright/test";
 import sharp from "sharp";
 import { keptRegion } from "../../backend/test/keptRegion";
 import { sampleTown } from "../../backend/test/sampleTown";
+import { chooseFrom, readArguments } from "../../dev/cli/support/arguments";
 import { launchChromium } from "../../mobile/art/tools/chromium";
 import { BROWSER, Phone } from "../phone";
 import { buildWebApp, startStack, type Stack } from "../stack";
 import { SHEETS, type Sheet } from "./sheets";
 
-const { values } = parseArgs({
+const USAGE = `Usage: npm run screenshots -- [--only SHEET,...] [--region FILE] [--out FOLDER]
+                              [--from LAT,LNG] [--to NAME] [--time HH:MM]`;
+
+const { values } = readArguments(USAGE, {
   options: {
-    only: { type: "string", default: Object.keys(SHEETS).join(",") },
+    only: { type: "string" },
     region: { type: "string" },
     from: { type: "string" },
     to: { type: "string", default: "Central Library" },
@@ -69,12 +72,7 @@ async function capture(browser: Browser, url: string, name: string, sheet: Sheet
   await page.close();
 }
 
-const names = values.only.split(",");
-const unknown = names.find((name) => !Object.hasOwn(SHEETS, name));
-if (unknown) {
-  console.error(`There is no sheet "${unknown}". Choose from: ${Object.keys(SHEETS).join(", ")}.`);
-  process.exit(2);
-}
+const names = chooseFrom(Object.keys(SHEETS), values.only, USAGE);
 
 await mkdir(values.out, { recursive: true });
 const browser = await launchChromium();
