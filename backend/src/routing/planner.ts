@@ -88,13 +88,13 @@ async function findCourses(engine: Engine, request: RouteRequest): Promise<Cours
     const allowed = found.filter((course) => !excluded.some((kind) => uses(course, kind)));
     if (allowed.length > 0) return allowed;
   }
-  const { heading, ...origin } = request.origin;
-  // Every way that a cyclist faces may be a dead end, and unlike a driver they can turn anywhere.
-  if (request.mode === "cycle" && heading !== undefined) {
-    return findCourses(engine, { ...request, origin });
+  if (request.mode === "cycle") {
+    const byFerry = await cycleByFerry(engine, request);
+    if (byFerry) return [byFerry];
+    // Every way that a cyclist faces may be a dead end, and unlike a driver they can turn anywhere.
+    const { heading, ...origin } = request.origin;
+    if (heading !== undefined) return findCourses(engine, { ...request, origin });
   }
-  const byFerry = request.mode === "cycle" && (await cycleByFerry(engine, request));
-  if (byFerry) return [byFerry];
   throw new Refusal("no_route", `There is no way to ${request.mode} between these places.`);
 }
 

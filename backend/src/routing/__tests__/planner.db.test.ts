@@ -275,6 +275,11 @@ describe("what guidance needs", () => {
     });
   });
 
+  it("keeps a cyclist's heading on the way to such a ferry", async () => {
+    const { steps } = await best({ ...at(450, 0), heading: 90 }, at(100, -3500), { mode: "cycle" });
+    assert.equal(Math.round(bearingBetween(steps[0], steps[1])), 90);
+  });
+
   it("has stairs, and names a pavement after its street", async () => {
     const route = await best(at(2000, -50), at(2250, -300), { mode: "walk" });
     assert.deepEqual(words(route), [
