@@ -5,7 +5,8 @@ import { loadEnvFile } from "../../backend/src/envFile";
 import { startServer, type RunningServer } from "../../backend/src/server";
 import { SAMPLE_TOWN_NAME } from "../town/name";
 import { startAppServer } from "./support/appServer";
-import { runCommand, UsageError } from "./support/command";
+import { refuse } from "./support/arguments";
+import { runCommand } from "./support/command";
 import { ensureRegion, type RegionChoice } from "./support/devRegion";
 import { readDevSettings, type DevSettings } from "./support/devSettings";
 
@@ -18,8 +19,8 @@ Starts the API and the app on the region that is loaded, or else on the sample t
 Reads DATABASE_URL, PORT (the API, 4000) and APP_PORT (8081) from the environment or .env.`;
 
 function checkChoice({ region, sample }: RegionChoice): void {
-  if (region?.trim() === "") throw new UsageError("--region needs a file or a web address.");
-  if (region && sample) throw new UsageError("Give --region or --sample, not both.");
+  if (region?.trim() === "") refuse("--region needs a file or a web address.", usage);
+  if (region && sample) refuse("Give --region or --sample, not both.", usage);
 }
 
 function announce({ appUrl, networkUrls }: DevSettings, { url, region }: RunningServer): void {

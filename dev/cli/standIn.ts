@@ -1,6 +1,7 @@
 import { aborted } from "node:util";
 import { behaviourSchema, FAULTS, LONGEST_DELAY_MS, startStandInApi } from "../standInApi/server";
-import { runCommand, UsageError } from "./support/command";
+import { refuse } from "./support/arguments";
+import { runCommand } from "./support/command";
 import { freePort } from "./support/ports";
 
 const usage = `Usage: npm run stand-in [-- --port 4100 --delay MS --fault ${FAULTS.join("|")}]
@@ -21,10 +22,11 @@ await runCommand({ usage, options }, async ({ port, delay, fault }, stopped) => 
     fault: fault.toLowerCase(),
   });
   if (error) {
-    throw new UsageError(
+    refuse(
       error.issues[0].path[0] === "fault"
         ? `--fault must be one of ${FAULTS.join(", ")}.`
         : `--delay must be a whole number of milliseconds from 0 to ${LONGEST_DELAY_MS}.`,
+      usage,
     );
   }
 

@@ -1,12 +1,9 @@
 import type { parseArgs, ParseArgsConfig } from "node:util";
 import { SetupError } from "../../../backend/src/db/errors";
-import { readArguments, refuse } from "./arguments";
+import { readArguments } from "./arguments";
 
 type Options = NonNullable<ParseArgsConfig["options"]>;
 type Values<T extends Options> = ReturnType<typeof parseArgs<{ options: T }>>["values"];
-
-/** A wrong argument. Its message is printed above the usage. */
-export class UsageError extends Error {}
 
 /**
  * Runs a command that lasts until it is stopped. `stopped` aborts on Ctrl-C, and `run` then frees
@@ -24,7 +21,6 @@ export async function runCommand<const T extends Options>(
     await run(values, stop.signal);
   } catch (error) {
     if (stop.signal.aborted) return;
-    if (error instanceof UsageError) refuse(error.message, usage);
     if (!(error instanceof SetupError)) throw error;
     console.error(error.message);
     process.exitCode = 1;
