@@ -1,5 +1,5 @@
 import type { ArrowShape } from "@/worlds/arrowShapes";
-import { boxPath, filled, group, scopeIds, svgDocument } from "@/worlds/svg";
+import { boxPath, filled, moved, scopeIds, svgDocument } from "@/worlds/svg";
 import {
   type ArrowVariant,
   type FontChoice,
@@ -23,10 +23,6 @@ type Ground = (width: number, height: number) => SvgMarkup;
 
 const PAGE_WIDTH = 1200;
 
-function placed(markup: SvgMarkup, x: number, y: number, scale = 1): SvgMarkup {
-  return group({ transform: `translate(${x} ${y}) scale(${scale})` }, markup);
-}
-
 function flat(color: string): Ground {
   return (width, height) => filled(boxPath(0, 0, width, height), color);
 }
@@ -36,7 +32,7 @@ function flow(pieces: Piece[], gap: number, ground: Ground = () => ""): Piece {
   let [x, y, height] = [gap, gap, 0];
   const drawn = pieces.map((piece, index) => {
     if (x + piece.width > PAGE_WIDTH) [x, y] = [gap, height];
-    const markup = placed(scopeIds(piece.markup, `p${index}`), x, y);
+    const markup = moved([x, y], 1, scopeIds(piece.markup, `p${index}`));
     x += piece.width + gap;
     height = Math.max(height, Math.ceil(y + piece.height + gap));
     return markup;
@@ -45,7 +41,7 @@ function flow(pieces: Piece[], gap: number, ground: Ground = () => ""): Piece {
 }
 
 function square(markup: SvgMarkup, box: number, size: number): Piece {
-  return { width: size, height: size, markup: placed(markup, 0, 0, size / box) };
+  return { width: size, height: size, markup: moved([0, 0], size / box, markup) };
 }
 
 function words(
@@ -61,15 +57,15 @@ function words(
     pen += glyph.advanceWidth;
     return outline;
   });
-  return placed(filled(letters.join(""), color), 0, 0, (size * scale) / font.unitsPerEm);
+  return moved([0, 0], (size * scale) / font.unitsPerEm, filled(letters.join(""), color));
 }
 
 function turnCardContent({ arrow, fonts, inks: { turn: ink } }: World): SvgMarkup {
   return [
-    placed(arrow(MANEUVER_SHAPES[4], "hero", ink), 20, 20, 0.92),
-    placed(words("TURN RIGHT", fonts.text, 12, ink.accent), 130, 30),
-    placed(words("120 m", fonts.numerals, 52, ink.text), 130, 78),
-    placed(words("Harbour Street", fonts.names, 25, ink.text), 130, 111),
+    moved([20, 20], 0.92, arrow(MANEUVER_SHAPES[4], "hero", ink)),
+    moved([130, 30], 1, words("TURN RIGHT", fonts.text, 12, ink.accent)),
+    moved([130, 78], 1, words("120 m", fonts.numerals, 52, ink.text)),
+    moved([130, 111], 1, words("Harbour Street", fonts.names, 25, ink.text)),
   ].join("");
 }
 
@@ -77,12 +73,12 @@ function frameContent(world: World, kind: FrameKind, width: number, height: numb
   if (kind === "turn") return turnCardContent(world);
   const [ink, middle] = [world.inks[kind], height / 2];
   if (height < 30)
-    return placed(words("Fastest", world.fonts.text, 12, ink.accent), 11, middle + 4);
+    return moved([11, middle + 4], 1, words("Fastest", world.fonts.text, 12, ink.accent));
   return [
-    placed(world.icon(kind === "control" ? "worlds" : "coffee", ink), 11, middle - 11, 22 / 24),
-    width > 60 ? placed(words("Cafe", world.fonts.display, 16, ink.text), 42, middle + 6) : "",
+    moved([11, middle - 11], 22 / 24, world.icon(kind === "control" ? "worlds" : "coffee", ink)),
+    width > 60 ? moved([42, middle + 6], 1, words("Cafe", world.fonts.display, 16, ink.text)) : "",
     width > 200
-      ? placed(words("12 Quay Road", world.fonts.text, 14, ink.textDim), 104, middle + 6)
+      ? moved([104, middle + 6], 1, words("12 Quay Road", world.fonts.text, 14, ink.textDim))
       : "",
   ].join("");
 }
@@ -119,7 +115,7 @@ export function spritePage({ appIcons, sprites, map }: WorldArt): Piece {
   const pieces = [...icons, ...Object.values(sprites)].map(({ markup, width, height }) => ({
     width: width * 1.5,
     height: height * 1.5,
-    markup: placed(svgDocument(markup, width, height), 0, 0, 1.5),
+    markup: moved([0, 0], 1.5, svgDocument(markup, width, height)),
   }));
   return flow(pieces, 10, flat(map.overview.land.color));
 }
