@@ -1,5 +1,6 @@
 import {
   bearingBetween,
+  cheapest,
   clamp,
   metersBetween,
   movePoint,
@@ -10,7 +11,7 @@ import {
 } from "@elseway/shared";
 import { planCourse, stepAhead, stretchAt, type Course } from "@/lib/guidance/course";
 import { bearingAt, pointAt } from "@/lib/guidance/line";
-import { cheapest, passesNear } from "@/lib/guidance/passes";
+import { passesNear } from "@/lib/guidance/passes";
 
 interface Gait {
   slowestMps: number;
@@ -60,7 +61,7 @@ export function wayThrough(way: Way, point: LatLng): Way | null {
   const whole = { fromMeters: 0, toMeters: Infinity };
   const passes = passesNear(way.course.line, point, ON_LINE_METERS, whole);
   const pass = cheapest(passes, ({ alongMeters }) => Math.abs(alongMeters - way.alongMeters));
-  return pass && { ...way, alongMeters: pass.alongMeters };
+  return pass ? { ...way, alongMeters: pass.alongMeters } : null;
 }
 
 export function isInTunnel({ way }: Traveller): boolean {

@@ -1,6 +1,5 @@
-import { boundsOf, type Bounds } from "@elseway/shared";
+import { boundsOf, cheapest, type Bounds } from "@elseway/shared";
 import { metersApart, type XY } from "../db/mercator";
-import { cheapest } from "./groups";
 import { isStreet, roadStyleOf, type RoadStyle } from "./layers/classify";
 import type { Tags } from "./osm/extract";
 import type { Feature } from "./osm/features";

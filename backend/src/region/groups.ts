@@ -1,4 +1,4 @@
-import type { Bounds } from "@elseway/shared";
+import { cheapest, type Bounds } from "@elseway/shared";
 import Flatbush from "flatbush";
 import type { XY } from "../db/mercator";
 
@@ -46,17 +46,6 @@ export function clusters<T>(items: readonly T[], boxOf: (item: T) => Bounds): T[
     groups.push(group);
   }
   return groups;
-}
-
-/** The first of the items with the lowest cost. */
-export function cheapest<T>(items: Iterable<T>, costOf: (item: T) => number): T | undefined {
-  let best: T | undefined;
-  let lowest = Infinity;
-  for (const item of items) {
-    const cost = costOf(item);
-    if (cost < lowest) [best, lowest] = [item, cost];
-  }
-  return best;
 }
 
 export function commonest<T>(values: readonly (T | null | undefined)[]): T | undefined {

@@ -1,7 +1,6 @@
-import { boundsOf, type Bounds } from "@elseway/shared";
+import { boundsOf, cheapest, type Bounds } from "@elseway/shared";
 import polylabel from "polylabel";
 import { metersPerUnit, unitsApart, type XY } from "../db/mercator";
-import { cheapest } from "./groups";
 
 /** About the size of a house, for which the middle is near enough. */
 const SMALL_AREA = 500;

@@ -1,4 +1,4 @@
-import type { Lane, TurnDirection } from "@elseway/shared";
+import { cheapest, type Lane, type TurnDirection } from "@elseway/shared";
 import { directionOf, TURN_DEGREES } from "./turns";
 import type { OsrmLane } from "./osrm";
 
@@ -13,7 +13,7 @@ export function readLanes(lanes: readonly OsrmLane[], turn: TurnDirection): Lane
     const directions: TurnDirection[] = painted.length > 0 ? painted : ["straight"];
     const use =
       directions.find((direction) => marked && direction === directionOf(marked)) ??
-      directions.reduce((best, next) => (offTurn(next) < offTurn(best) ? next : best));
+      cheapest(directions, offTurn)!;
     return { directions, use: valid ? use : null };
   });
 }

@@ -1,3 +1,4 @@
+import { cheapest } from "@elseway/shared";
 import {
   angleTo,
   between,
@@ -98,7 +99,7 @@ export function poseAlong(line: Line, meters: number, leftMeters = 0): Pose {
 }
 
 export function closestOf(points: Line, to: Point): Point {
-  return points.reduce((best, point) => (distance(point, to) < distance(best, to) ? point : best));
+  return cheapest(points, (point) => distance(point, to))!;
 }
 
 /** The point of a line that is closest to `x`, `y`. */

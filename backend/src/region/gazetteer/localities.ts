@@ -1,5 +1,6 @@
+import { cheapest } from "@elseway/shared";
 import { metersApart, type XY } from "../../db/mercator";
-import { cheapest, clusters, groupBy, indexByBox } from "../groups";
+import { clusters, groupBy, indexByBox } from "../groups";
 import { positionOf, type Feature } from "../osm/features";
 import { otherNamesOf, tidy } from "../osm/names";
 import { boxAround } from "../shapes";

@@ -1,7 +1,7 @@
-import { boundsOf, type RoadClass } from "@elseway/shared";
+import { boundsOf, cheapest, type RoadClass } from "@elseway/shared";
 import { metersPerUnit, type XY } from "../../db/mercator";
 import { toWords } from "../../places/words";
-import { cheapest, clusters, groupBy, indexByBox } from "../groups";
+import { clusters, groupBy, indexByBox } from "../groups";
 import { roadStyleOf } from "../layers/classify";
 import type { Feature } from "../osm/features";
 import { nameOf, otherNamesOf, tidy } from "../osm/names";

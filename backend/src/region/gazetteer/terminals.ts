@@ -1,5 +1,6 @@
+import { cheapest } from "@elseway/shared";
 import type { XY } from "../../db/mercator";
-import { cheapest, indexByBox } from "../groups";
+import { indexByBox } from "../groups";
 import { positionOf, type Feature } from "../osm/features";
 import { boxAround } from "../shapes";
 

@@ -1,5 +1,6 @@
+import { cheapest } from "@elseway/shared";
 import { unitsApart, type XY } from "../../db/mercator";
-import { cheapest, groupBy } from "../groups";
+import { groupBy } from "../groups";
 
 /** An outline in more pieces than this is past mending. */
 const MAX_PIECES = 60;

@@ -58,11 +58,3 @@ export function passesNear(
   }
   return passes;
 }
-
-/** The pass that costs least, or the earliest of those that tie. */
-export function cheapest(passes: readonly Pass[], costOf: (pass: Pass) => number): Pass | null {
-  return passes.reduce<Pass | null>(
-    (best, pass) => (best && costOf(best) <= costOf(pass) ? best : pass),
-    null,
-  );
-}

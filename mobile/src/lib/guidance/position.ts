@@ -1,8 +1,8 @@
-import { clamp, metersBetween, turnBetween } from "@elseway/shared";
+import { cheapest, clamp, metersBetween, turnBetween } from "@elseway/shared";
 import type { Course } from "./course";
 import { pointAt } from "./line";
 import { isStanding, PREDICTABLE_SECONDS, trustIn, type Motion } from "./motion";
-import { cheapest, type Pass } from "./passes";
+import { type Pass } from "./passes";
 import type { ModeRules } from "./rules";
 
 const REACH_SLACK_METERS = 25;
@@ -59,7 +59,7 @@ export function choosePass(
   position: Position,
   motion: Motion,
   { line, rules }: Course,
-): Pass | null {
+): Pass | undefined {
   const expectedMeters =
     predict(position, motion) ??
     position.alongMeters + metersBetween(pointAt(line, position.alongMeters), motion);

@@ -1,7 +1,7 @@
-import { metersBetween, type LatLng } from "@elseway/shared";
+import { cheapest, metersBetween, type LatLng } from "@elseway/shared";
 import type { Course } from "./course";
 import type { Motion } from "./motion";
-import { cheapest, passesNear, type Pass } from "./passes";
+import { passesNear, type Pass } from "./passes";
 import { facesAway, misfitOf } from "./position";
 import { isGood } from "./rules";
 

@@ -1,4 +1,4 @@
-import { bearingBetween, metersBetween } from "@elseway/shared";
+import { bearingBetween, cheapest, metersBetween } from "@elseway/shared";
 import { pointAt, type MeasuredLine } from "../guidance/line";
 
 export type PlateSide = "above" | "left" | "right";
@@ -44,6 +44,5 @@ export function plateSide(line: MeasuredLine, pointIndex: number): PlateSide {
   const offsets = offsetsFrom(line, line.cumulativeMeters[pointIndex]);
   const bearsRight = offsets.reduce((sum, { right }) => sum + right, 0) > 0;
   const sides: PlateSide[] = bearsRight ? ["above", "left", "right"] : ["above", "right", "left"];
-  const hidden = sides.map((side) => offsets.filter(HIDES[side]).length);
-  return sides[hidden.indexOf(Math.min(...hidden))];
+  return cheapest(sides, (side) => offsets.filter(HIDES[side]).length)!;
 }
